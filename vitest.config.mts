@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+// Everything that runs in plain Node. Code that needs React Native is tested by Jest.
+export default defineConfig({
+  cacheDir: 'out/vite',
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+  test: {
+    include: ['{src,contract,server,dev,bench,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/*.phone.test.ts'],
+    setupFiles: ['test/support/seed.ts'],
+    env: { TZ: 'Asia/Tokyo' },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
