@@ -1,0 +1,3 @@
+import type { Messages } from './define';
+
+export const issues = {} satisfies Messages;
