@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { MAX_ISSUE_CHARACTERS } from '@/constants/findings';
+import { selectIssue, upsertIssue } from '@/db/issues';
+import { ISSUE_STATUSES, PRIORITIES, type Issue } from '@/types/findings';
+import { checked, requiredText } from '../findingRules';
+import type { Services } from '../services';
+
+export const issueSchema = z.object({
+  description: requiredText(MAX_ISSUE_CHARACTERS, 'issues.errors.empty', 'issues.errors.tooLong'),
+  priority: z.enum(PRIORITIES),
+  status: z.enum(ISSUE_STATUSES),
+  photoId: z.string().nullable(),
+});
+export type IssueFields = z.infer<typeof issueSchema>;
+
+export const BLANK_ISSUE: IssueFields = {
+  description: '',
+  priority: 'medium',
+  status: 'open',
+  photoId: null,
+};
+
+export type IssueDraft = Pick<Issue, 'jobId'> & Partial<IssueFields & Pick<Issue, 'id' | 'createdAt'>>;
+
+/** Adds an issue or, given the id of one, changes the fields that are named. */
+export function saveIssue({ database, now, newId }: Services, draft: IssueDraft): Promise<Issue> {
+  return database.write(async (db) => {
+    const saved = draft.id ? await selectIssue(db, draft.id) : null;
+    const fields = checked(issueSchema, { ...BLANK_ISSUE, ...saved, ...draft });
+    const issue: Issue = {
+      ...fields,
+      id: draft.id ?? newId(),
+      jobId: saved?.jobId ?? draft.jobId,
+      createdAt: saved?.createdAt ?? draft.createdAt ?? now(),
+      resolvedAt: fields.status === 'resolved' ? (saved?.resolvedAt ?? now()) : null,
+      updatedAt: now(),
+    };
+    await upsertIssue(db, issue);
+    return issue;
+  });
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { MAX_SIGNER_CHARACTERS } from '@/constants/findings';
+import { upsertSignature } from '@/db/signatures';
+import { signedDigest, textDigest } from '@/report/signatureState';
+import type { Signature } from '@/types/findings';
+import { AppError } from '@/utils/errors';
+import { checked, requiredText } from '../findingRules';
+import { loadJobRecord } from '../jobRecord';
+import type { Services } from '../services';
+
+export const signerSchema = z.object({
+  signerName: requiredText(MAX_SIGNER_CHARACTERS, 'signature.errors.noName', 'signature.errors.nameTooLong'),
+});
+
+interface Signing {
+  jobId: string;
+  signerName: string;
+  /** The drawing, or null for an empty pad. */
+  png: Uint8Array | null;
+  signedAt?: number;
+}
+
+/** Signs the job as it stands now, in place of any earlier signature. */
+export async function saveSignature(services: Services, signing: Signing): Promise<Signature> {
+  const { database, files, now, newId } = services;
+  const { signerName } = checked(signerSchema, signing);
+  if (!signing.png?.length) throw new AppError('signature.errors.emptyPad');
+
+  const record = await loadJobRecord(services, signing.jobId);
+  const signature: Signature = {
+    jobId: signing.jobId,
+    signerName,
+    imagePath: `signatures/${newId()}.png`,
+    signedAt: signing.signedAt ?? now(),
+    digest: signedDigest(record),
+    textDigest: textDigest(record),
+    textUpdatedAt: null,
+    updatedAt: now(),
+  };
+  await files.documents.write(signature.imagePath, signing.png);
+  await database.write((db) => upsertSignature(db, signature));
+  if (record.signature) await files.documents.remove(record.signature.imagePath);
+  return signature;
+}
