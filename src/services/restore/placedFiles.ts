@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { selectPathsInUse } from '@/db/storage';
+import type { Services } from '../services';
+
+// A restore puts a job's files in place before its rows. This note lists the new ones until the rows are in.
+const NOTE = 'restoring.json';
+
+export const notePlacedFiles = ({ files }: Services, paths: string[]) =>
+  files.documents.write(NOTE, JSON.stringify(paths));
+
+export const keepPlacedFiles = ({ files }: Services) => files.documents.remove(NOTE);
+
+/** Takes back the files of a job whose restore was cut off. Each is a copy of one that the backup still holds. */
+export async function takeBackPlacedFiles({ files: { documents }, database }: Services) {
+  if ((await documents.size(NOTE)) === null) return;
+  const paths = z.array(z.string()).parse(JSON.parse(await documents.readText(NOTE)));
+  const inUse = await database.read(selectPathsInUse);
+  for (const path of paths) if (!inUse.has(path)) await documents.remove(path);
+  await documents.remove(NOTE);
+}
