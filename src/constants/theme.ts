@@ -13,6 +13,7 @@ export const palette = {
   /** Reaches 4.5:1 on cards and the page, but not on a well or a tint. */
   muted: '#64748B',
   mutedInk: '#475569',
+  placeholder: '#5F6F86',
   onSolid: '#FFFFFF',
   greenInk: '#15803D',
   greenTint: '#ECFDF3',

@@ -13,7 +13,30 @@ export const common = {
   pro: { ja: 'Pro', en: 'Pro' },
   retry: { ja: 'もう一度試す', en: 'Try again' },
   save: { ja: '保存', en: 'Save' },
+  cannotShow: { ja: '表示できませんでした', en: 'This couldn’t be shown' },
+  addressee: {
+    label: { ja: '宛名', en: 'Addressee' },
+    example: { ja: '例：さくら不動産管理', en: 'e.g. Sakura Property Management' },
+    honorific: { ja: '敬称', en: 'Honorific' },
+    organisation: { ja: '御中（会社）', en: '御中 Company' },
+    person: { ja: '様（個人）', en: '様 Person' },
+    none: { ja: 'なし', en: 'None' },
+  },
+  discard: {
+    title: { ja: '保存せずに閉じますか？', en: 'Leave without saving?' },
+    message: { ja: '入力した内容は消えてしまいます。', en: 'What you entered will be lost.' },
+    confirm: { ja: '保存せずに閉じる', en: 'Leave without saving' },
+    cancel: { ja: '入力を続ける', en: 'Keep editing' },
+  },
+  tabs: {
+    jobs: { ja: '案件', en: 'Jobs' },
+    issues: { ja: '指摘', en: 'Issues' },
+    newJob: { ja: '新規案件', en: 'New job' },
+    clients: { ja: '取引先', en: 'Clients' },
+    settings: { ja: '設定', en: 'Settings' },
+  },
   errors: {
+    tooLong: { ja: '{{limit}}文字以内で入力してください。', en: 'Use at most {{limit}} characters.' },
     cancelled: { ja: '中止しました。', en: 'Cancelled.' },
     diskFull: {
       ja: '端末の空き容量が足りないため、保存できませんでした。空きを作ってから、もう一度お試しください。',

@@ -1,10 +1,14 @@
-import { selectJobRecord } from '@/db/jobRecord';
-import type { JobRecord } from '@/types/job';
+import { selectJob, selectJobRecord } from '@/db/jobRecord';
 import { AppError } from '@/utils/errors';
 import type { Services } from './services';
 
-export async function loadJobRecord({ database }: Services, jobId: string): Promise<JobRecord> {
-  const record = await database.read((db) => selectJobRecord(db, jobId));
-  if (!record) throw new AppError('common.errors.jobGone');
-  return record;
+function unlessGone<Found>(found: Found | null): Found {
+  if (!found) throw new AppError('common.errors.jobGone');
+  return found;
 }
+
+export const loadJob = async ({ database }: Services, jobId: string) =>
+  unlessGone(await database.read((db) => selectJob(db, jobId)));
+
+export const loadJobRecord = async ({ database }: Services, jobId: string) =>
+  unlessGone(await database.read((db) => selectJobRecord(db, jobId)));

@@ -1,0 +1,18 @@
+import { useT } from '@/hooks/useT';
+import { describeError } from '@/utils/errors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unknown }) {
+  const t = useT();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title={t('common.cannotShow')}
+      hint={describeError(t, error)}
+    >
+      <Button label={t('common.retry')} icon="refresh" variant="tinted" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Toaster } from 'sonner-native';
+import { palette, textStyles } from '@/constants/theme';
+import { useOverlayActions, useOverlayState } from '@/contexts/OverlayContext';
+import { Dialog } from './Dialog';
+import { layout } from './layout';
+
+/** Shows questions and toasts over its children. A sheet covers the whole app, so only the topmost does. */
+export function Overlays({ children }: { children: ReactNode }) {
+  const id = useId();
+  const { addSurface } = useOverlayActions();
+  const { question, topSurface } = useOverlayState();
+  useEffect(() => addSurface(id), [addSurface, id]);
+
+  const onTop = topSurface === id;
+  return (
+    <>
+      <View style={layout.fill} importantForAccessibility={question ? 'no-hide-descendants' : 'auto'}>
+        {children}
+      </View>
+      {onTop && question && <Dialog {...question} />}
+      {onTop && (
+        <Toaster
+          theme="light"
+          position="top-center"
+          offset={76}
+          visibleToasts={2}
+          toastOptions={{ titleStyle: styles.toastTitle }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastTitle: { ...textStyles.label, color: palette.ink },
+});

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+
+export function useOnline() {
+  const { network } = useServices();
+  const [online, setOnline] = useState(true);
+  useEffect(() => {
+    void network.isOnline().then(setOnline);
+    return network.onChange(setOnline);
+  }, [network]);
+  return online;
+}

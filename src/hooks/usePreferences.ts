@@ -1,0 +1,4 @@
+import { loadPreferences } from '@/services/preferences';
+import { useStored } from './useStored';
+
+export const usePreferences = () => useStored(['preferences'], ['preferences'], loadPreferences);

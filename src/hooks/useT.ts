@@ -1,0 +1,4 @@
+import { translator } from '@/locales';
+import { useLocale } from './useLocale';
+
+export const useT = () => translator(useLocale().language);
