@@ -1,0 +1,54 @@
+import { insertJob } from '@/db/jobs';
+import { updatePreferences } from '@/db/settings';
+import type { Job } from '@/types/job';
+import type { Services } from '../services';
+import { listTemplates, requireTemplate, templateFields } from '../templates/listTemplates';
+import { givenFields, loadClientDefaults, tidyJob } from './jobChanges';
+import { toJobRow } from './jobRow';
+import { addBlankChecks, type CheckName } from './templateChecks';
+
+const BLANK_JOB = {
+  title: null,
+  templateName: null,
+  clientId: null,
+  propertyName: '',
+  address: '',
+  addressee: '',
+  lat: null,
+  lng: null,
+  status: 'draft',
+  sentAt: null,
+  draftText: '',
+  finalText: null,
+  layout: 'report',
+  coverEnabled: null,
+  customerAbsent: false,
+  previousJobId: null,
+} satisfies Partial<Job>;
+
+export async function storeNewJob(
+  services: Services,
+  fields: Partial<Job> & Pick<Job, 'templateId' | 'sections'>,
+  checks: CheckName[],
+): Promise<Job> {
+  const now = services.now();
+  const job = tidyJob({ ...BLANK_JOB, id: services.newId(), createdAt: now, ...fields, updatedAt: now });
+  await services.database.write(async (db) => {
+    await insertJob(db, toJobRow(job));
+    await addBlankChecks(services, db, job.id, checks);
+    await updatePreferences(db, { lastTemplateId: job.templateId }, now);
+  });
+  return job;
+}
+
+/** Makes a job with its template's sections and checks. Fields that are given outrank a client's defaults. */
+export async function createJob(services: Services, fields: Partial<Job> & Pick<Job, 'templateId'>) {
+  const templates = await listTemplates(services);
+  const template = requireTemplate(templates, fields.templateId);
+  const fromClient = await loadClientDefaults(services, fields.clientId, templates);
+  return storeNewJob(
+    services,
+    { ...fromClient, ...templateFields(template), ...givenFields(fields) },
+    template.checks,
+  );
+}

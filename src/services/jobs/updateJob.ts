@@ -1,0 +1,43 @@
+import { selectJob } from '@/db/jobRecord';
+import { replaceJob } from '@/db/jobs';
+import type { Job } from '@/types/job';
+import { AppError } from '@/utils/errors';
+import type { Services } from '../services';
+import { listTemplates, requireTemplate, templateFields } from '../templates/listTemplates';
+import { givenFields, loadClientDefaults, tidyJob, type JobChanges } from './jobChanges';
+import { toJobRow } from './jobRow';
+import { resortPhotos } from './resortPhotos';
+import { swapTemplateChecks } from './templateChecks';
+
+/**
+ * Saves changes, with all that follows from them: a new client brings its defaults for the fields not
+ * given, a new template brings its sections and checks, and photos move out of sections that are gone.
+ */
+export async function updateJob(services: Services, jobId: string, changes: JobChanges): Promise<Job> {
+  const { templateId, clientId } = changes;
+  const templates = templateId || clientId ? await listTemplates(services) : [];
+  const fromClient = await loadClientDefaults(services, clientId, templates);
+
+  return services.database.write(async (db) => {
+    const before = await selectJob(db, jobId);
+    if (!before) throw new AppError('common.errors.jobGone');
+    const now = services.now();
+    const clientChanged = clientId !== undefined && clientId !== before.clientId;
+    let job = tidyJob({
+      ...before,
+      ...(clientChanged && fromClient),
+      ...givenFields(changes),
+      updatedAt: now,
+    });
+
+    if (job.templateId !== before.templateId) {
+      const from = templates.find(({ id }) => id === before.templateId);
+      const to = requireTemplate(templates, job.templateId);
+      job = { ...job, ...templateFields(to) };
+      await swapTemplateChecks(services, db, jobId, { from, to });
+    }
+    if (job.sections !== before.sections) await resortPhotos(db, before, job.sections, now);
+    await replaceJob(db, toJobRow(job));
+    return job;
+  });
+}
