@@ -1,9 +1,11 @@
+export { about } from './about';
 export { backup } from './backup';
 export { camera } from './camera';
 export { checks } from './checks';
 export { clients } from './clients';
 export { common } from './common';
 export { documents } from './documents';
+export { firstRun } from './firstRun';
 export { issues } from './issues';
 export { jobs } from './jobs';
 export { links } from './links';

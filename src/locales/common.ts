@@ -12,6 +12,7 @@ export const common = {
   loading: { ja: '読み込み中', en: 'Loading' },
   pro: { ja: 'Pro', en: 'Pro' },
   retry: { ja: 'もう一度試す', en: 'Try again' },
+  seePro: { ja: 'Proの内容を見る', en: 'See Pro' },
   save: { ja: '保存', en: 'Save' },
   cannotShow: { ja: '表示できませんでした', en: 'This couldn’t be shown' },
   addressee: {

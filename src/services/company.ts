@@ -1,0 +1,98 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import {
+  BUSINESS_NAME_LIMIT,
+  COMPANY_INFO_LIMIT,
+  LOGO_LONG_EDGE,
+  SEAL_PIXELS,
+  TRADE_NAME_LIMIT,
+} from '@/constants/business';
+import { selectCompany, updateCompany } from '@/db/settings';
+import type { Company } from '@/types/business';
+import { AppError } from '@/utils/errors';
+import { optionalText, requiredText, validate } from '@/utils/validation';
+import { sealSvg } from './documents/sealSvg';
+import { perApp } from './perApp';
+import type { ImageFile } from './ports/images';
+import type { Services } from './services';
+
+const tradeNameRules = requiredText(TRADE_NAME_LIMIT, 'settings.company.tradeNameEmpty');
+
+const detailRules = z
+  .object({
+    businessName: optionalText(BUSINESS_NAME_LIMIT),
+    companyInfo: optionalText(COMPANY_INFO_LIMIT),
+    coverEnabled: z.boolean(),
+    issueSummaryEnabled: z.boolean(),
+  })
+  .partial();
+
+const sealQueue = perApp(() => pLimit(1));
+
+export const loadCompany = ({ database }: Services) => database.read(selectCompany);
+
+export async function saveCompany({ database, now }: Services, changes: z.input<typeof detailRules>) {
+  const details = validate(detailRules, changes);
+  await database.write((db) => updateCompany(db, details, now()));
+}
+
+/** The new file is in place before the row names it, and the old one goes only afterwards. */
+async function replaceImage(
+  { database, files, newId, now }: Services,
+  column: 'sealPath' | 'logoPath',
+  image: ImageFile | null,
+  changes: Partial<Company> = {},
+) {
+  const path = `company/${newId()}.png`;
+  if (image) await files.documents.adopt(image.uri, path);
+  const replaced = await database.write(async (db) => {
+    const before = await selectCompany(db);
+    await updateCompany(db, { ...changes, [column]: image && path }, now());
+    return before[column];
+  });
+  if (replaced) await files.documents.remove(replaced);
+}
+
+function storeTradeName(services: Services, tradeName: string) {
+  return sealQueue(services)(async () => {
+    if ((await loadCompany(services)).tradeName === tradeName) return;
+    const svg = tradeName && (await sealSvg(services, tradeName));
+    const seal = svg
+      ? await services.images.draw({ svg, width: SEAL_PIXELS, height: SEAL_PIXELS }, { format: 'png' })
+      : null;
+    await replaceImage(services, 'sealPath', seal, { tradeName });
+  });
+}
+
+export async function saveTradeName(services: Services, name: string) {
+  await storeTradeName(services, validate(tradeNameRules, name));
+}
+
+/**
+ * Saves a name that is still being typed. When it is refused, the name from before the typing comes back,
+ * since the last keystroke that was accepted would be a longer name cut short.
+ */
+export async function saveTypedTradeName(services: Services, typed: string, nameBefore: string) {
+  try {
+    await saveTradeName(services, typed);
+  } catch (error) {
+    await storeTradeName(services, nameBefore);
+    throw error;
+  }
+}
+
+export async function saveLogo(services: Services, uri: string) {
+  const logo = await services.images
+    .resize(uri, LOGO_LONG_EDGE, { format: 'png' })
+    .catch((cause: unknown) => {
+      throw new AppError('settings.company.logoUnreadable', {}, { cause });
+    });
+  await replaceImage(services, 'logoPath', logo);
+}
+
+export async function chooseLogo(services: Services) {
+  const [picked] = await services.picker.pickImages({ multiple: false });
+  if (picked) await saveLogo(services, picked.uri);
+}
+
+export const removeLogo = (services: Services) => replaceImage(services, 'logoPath', null);
