@@ -1,1 +1,6 @@
+export * from './addresses';
 export * from './characters';
+export * from './errors';
+export * from './installs';
+export * from './sharedReport';
+export * from './shares';

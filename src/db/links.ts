@@ -1,0 +1,31 @@
+import { and, desc, eq, gt } from 'drizzle-orm';
+import type { ShareLink } from '@/types/link';
+import type { Db } from './database';
+import { pendingQueue } from './pendingWork';
+import { shareLinks } from './schema';
+
+/** Shares that the server has yet to confirm as gone, by id. */
+export const pendingRevokes = pendingQueue<{ revokeKey: string }>('revoke');
+
+export interface LiveLink extends ShareLink {
+  /** The user has revoked it, but it opens until the server hears of that. */
+  revokePending: boolean;
+}
+
+/** The links to a job that a recipient can still open, newest first. */
+export async function selectLiveLinks(db: Db, jobId: string, now: number): Promise<LiveLink[]> {
+  const links = await db
+    .select()
+    .from(shareLinks)
+    .where(and(eq(shareLinks.jobId, jobId), eq(shareLinks.revoked, false), gt(shareLinks.expiresAt, now)))
+    .orderBy(desc(shareLinks.createdAt));
+  const pending = new Set((await pendingRevokes.list(db)).map(({ key }) => key));
+  return links.map((link) => ({ ...link, revokePending: pending.has(link.id) }));
+}
+
+export const insertLink = (db: Db, link: ShareLink) => db.insert(shareLinks).values(link);
+
+export async function confirmRevoke(db: Db, id: string, now: number) {
+  await pendingRevokes.remove(db, id);
+  await db.update(shareLinks).set({ revoked: true, updatedAt: now }).where(eq(shareLinks.id, id));
+}
