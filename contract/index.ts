@@ -4,3 +4,4 @@ export * from './errors';
 export * from './installs';
 export * from './sharedReport';
 export * from './shares';
+export * from './paid';

@@ -21,6 +21,7 @@ export function createStandInCredits(storage = memoryStorage()): Credits {
   return {
     entitlement: () =>
       withCounter(({ balance, granted }) => ({
+        installId: 'stand-in',
         aiCredits: Math.max(0, balance),
         proUnlocked: Object.values(granted).some(({ pro }) => pro),
       })),

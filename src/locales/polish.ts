@@ -6,6 +6,7 @@ export const polish = {
   balance: { ja: '残り{{count}}回', en: '{{count}} credits', one: '1 credit' },
   resultWaiting: { ja: '清書結果あり', en: 'Result ready' },
   start: { ja: '清書する（1クレジット）', en: 'Polish (1 credit)' },
+  editText: { ja: '文章の入力に戻る', en: 'Back to the text' },
   working: { ja: '清書しています…', en: 'Polishing…' },
   notYet: { ja: '清書した文章がここに表示されます。', en: 'The polished text will appear here.' },
   privacy: {

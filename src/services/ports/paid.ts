@@ -32,7 +32,7 @@ export interface Billing {
 
 /** The server's side of credits. */
 export interface Credits {
-  entitlement(): Promise<Entitlement>;
+  entitlement(): Promise<Entitlement & { installId: string }>;
   /** Rejects if the receipt can't be verified. */
   redeem(receipt: Receipt): Promise<'credited' | 'pending' | 'refunded'>;
   /** The same key and text give the same result, charged once. Null when there is no credit. */

@@ -2,16 +2,27 @@ import type { Entitlement } from '@tsuzuri/contract';
 import pLimit from 'p-limit';
 import { selectEntitlement, updateEntitlement } from '@/db/settings';
 import { perApp } from '../perApp';
+import type { Billing } from '../ports/paid';
 import type { Services } from '../services';
 
 export const loadEntitlement = ({ database }: Services) => database.read(selectEntitlement);
 
-/** An install that was remade, as on a new phone, owns nothing on the server until it has restored. */
-async function mayBeOutsideWallet(services: Services, fromServer: Entitlement) {
+/** Someone who owns Pro shouldn't have to look for the Restore button after a reinstall. */
+const restoreIfPro = async (billing: Billing) =>
+  (await billing.isPro()) && (await billing.restore({ silent: true })).found;
+
+async function fetchEntitlement(services: Services) {
+  const { billing, credits } = services;
   const cached = await loadEntitlement(services);
-  if (cached.aiCredits > 0 && fromServer.aiCredits === 0) return true;
-  if (fromServer.proUnlocked) return false;
-  return cached.proUnlocked || services.billing.isPro().catch(() => false);
+  const current = await credits.entitlement();
+
+  // An install that was remade, as on a new phone, owns nothing on the server until it has restored.
+  if (current.installId !== cached.installId && (cached.proUnlocked || cached.aiCredits > 0)) {
+    await billing.restore({ silent: true });
+    return credits.entitlement();
+  }
+  const restored = !current.proUnlocked && (await restoreIfPro(billing).catch(() => false));
+  return restored ? credits.entitlement() : current;
 }
 
 // One at a time, so that a slow answer never replaces a newer one.
@@ -19,14 +30,9 @@ const refreshQueue = perApp(() => pLimit(1));
 
 /** Caches the server's word. If a restore is needed first and fails, the cache stays as it was. */
 export function refreshEntitlement(services: Services): Promise<Entitlement> {
-  const { billing, credits, database, now } = services;
   return refreshQueue(services)(async () => {
-    let entitlement = await credits.entitlement();
-    if (await mayBeOutsideWallet(services, entitlement)) {
-      await billing.restore({ silent: true });
-      entitlement = await credits.entitlement();
-    }
-    await database.write((db) => updateEntitlement(db, entitlement, now()));
+    const entitlement = await fetchEntitlement(services);
+    await services.database.write((db) => updateEntitlement(db, entitlement, services.now()));
     return entitlement;
   });
 }

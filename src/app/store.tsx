@@ -1,0 +1,38 @@
+import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { Loaded } from '@/components/common/Loaded';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { Txt } from '@/components/common/Txt';
+import { BalanceCard } from '@/components/store/BalanceCard';
+import { PackList } from '@/components/store/PackList';
+import { ProCard } from '@/components/store/ProCard';
+import { RestoreButton } from '@/components/store/RestoreButton';
+import { palette } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
+import { useStore } from '@/hooks/useStore';
+import { useT } from '@/hooks/useT';
+
+export default function StoreScreen() {
+  const t = useT();
+  const online = useOnline();
+  const { products, buy, buying, notice } = useStore();
+
+  return (
+    <Screen title={t('store.title')} footer={notice && <Notice {...notice} />}>
+      {!online && <Notice tone="amber" icon="cloud-offline" message={t('store.errors.offline')} />}
+      <BalanceCard />
+      <Loaded query={products} skeleton={<CardSkeleton count={4} pictureSize={36} />}>
+        {(onSale) => (
+          <>
+            <PackList products={onSale} buying={buying} onBuy={buy} />
+            <ProCard products={onSale} buying={buying} onBuy={buy} />
+          </>
+        )}
+      </Loaded>
+      <RestoreButton />
+      <Txt variant="detail" color={palette.muted} centered>
+        {t('store.restoreHint')}
+      </Txt>
+    </Screen>
+  );
+}

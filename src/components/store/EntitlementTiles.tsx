@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { palette, space, type Tone } from '@/constants/theme';
+import { useCredits } from '@/hooks/useCredits';
+import { usePro } from '@/hooks/usePro';
+import { useT } from '@/hooks/useT';
+import { cardSurface } from '../common/Card';
+import { Icon, type IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { RestoreButton } from './RestoreButton';
+
+interface TileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+}
+
+function Tile({ icon, tone, label, value }: TileProps) {
+  const router = useRouter();
+  return (
+    <Tappable
+      aria-label={`${label} ${value}`}
+      style={[cardSurface, styles.tile]}
+      onPress={() => router.push('/store')}
+    >
+      <View style={styles.top}>
+        <IconTile icon={icon} tone={tone} />
+        <Icon name="chevron-forward" size={18} color={palette.muted} />
+      </View>
+      <Txt variant="detail" color={palette.muted}>
+        {label}
+      </Txt>
+      <Txt variant="title">{value}</Txt>
+    </Tappable>
+  );
+}
+
+export function EntitlementTiles() {
+  const t = useT();
+  const credits = useCredits();
+  const pro = usePro();
+  return (
+    <View style={styles.block}>
+      <View style={styles.tiles}>
+        <Tile icon="sparkles-outline" tone="steel" label={t('store.credits')} value={String(credits ?? '')} />
+        <Tile
+          icon="ribbon-outline"
+          tone={pro ? 'green' : 'amber'}
+          label={t('common.pro')}
+          value={t(pro ? 'store.pro.unlocked' : 'store.pro.locked')}
+        />
+      </View>
+      <RestoreButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, minWidth: '45%', padding: space.md },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: space.sm,
+  },
+});

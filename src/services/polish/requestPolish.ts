@@ -1,0 +1,100 @@
+import { countCharacters, draftProblem, MAX_DRAFT_CHARACTERS } from '@tsuzuri/contract';
+import pLimit from 'p-limit';
+import { selectJob } from '@/db/jobRecord';
+import { polishes, selectPolish, type Polish } from '@/db/polishes';
+import { updateEntitlement } from '@/db/settings';
+import { jobText } from '@/report/jobLabels';
+import { AppError, isAppError } from '@/utils/errors';
+import { loadJobRecord } from '../jobRecord';
+import { perApp } from '../perApp';
+import { loadEntitlement, refreshEntitlement } from '../purchases/entitlement';
+import type { Services } from '../services';
+
+const polishQueue = perApp(() => pLimit(1));
+
+export const loadPolish = ({ database }: Services, jobId: string) =>
+  database.read((db) => selectPolish(db, jobId));
+
+export async function discardPolish({ database }: Services, jobId: string) {
+  await database.write((db) => polishes.remove(db, jobId));
+}
+
+/** Why a text can't be sent, if it can't. */
+export function draftError(draft: string): AppError | null {
+  const problem = draftProblem(draft);
+  if (!problem) return null;
+  return new AppError(`polish.errors.${problem}`, {
+    length: countCharacters(draft).toLocaleString('en'),
+    limit: MAX_DRAFT_CHARACTERS.toLocaleString('en'),
+  });
+}
+
+/** Offline the store is no help, and an earlier polish may already be paid for. */
+export async function needsCredits(services: Services, jobId: string) {
+  if ((await loadEntitlement(services)).aiCredits > 0 || (await loadPolish(services, jobId))) return false;
+  return services.network.isOnline();
+}
+
+/** Stores the result and the new balance together. False when there was no credit. */
+async function send({ credits, database, now }: Services, jobId: string, polish: Polish) {
+  const ask = () => credits.polish(polish.draft, polish.requestKey);
+  const reply = await ask().catch((error) => {
+    if (isAppError(error, 'polish.errors.noReply')) return ask();
+    throw error;
+  });
+  if (!reply) return false;
+  await database.write(async (db) => {
+    await polishes.put(db, jobId, { ...polish, result: reply.result }, now());
+    await updateEntitlement(db, { aiCredits: reply.balance }, now());
+  });
+  return true;
+}
+
+/** The key is stored before anything is sent, so that a reply lost to a crash can be asked for again. */
+async function polishToSend(services: Services, jobId: string, draft: string, unanswered: Polish | null) {
+  const { credits, database, newId, now } = services;
+  if (unanswered?.draft === draft) return unanswered;
+  // The text has changed since. If the earlier one was charged for, its result comes first.
+  if (unanswered && (await credits.polishStatus(unanswered.requestKey)) !== 'unpaid') return unanswered;
+
+  const polish = { requestKey: newId(), draft, result: null };
+  await database.write((db) => polishes.put(db, jobId, polish, now()));
+  return polish;
+}
+
+/** Polishes the job's text, unless a result is already waiting. */
+export function requestPolish(services: Services, jobId: string): Promise<'ready' | 'noCredits'> {
+  return polishQueue(services)(async () => {
+    const earlier = await loadPolish(services, jobId);
+    if (earlier?.result) return 'ready';
+
+    const draft = jobText((await loadJobRecord(services, jobId)).job);
+    const error = draftError(draft);
+    if (error) throw error;
+    if (!(await services.network.isOnline())) throw new AppError('polish.errors.offline');
+
+    const polish = await polishToSend(services, jobId, draft, earlier);
+    if (await send(services, jobId, polish)) return 'ready';
+
+    // Credits that the app knows of and the server doesn't may only need restoring.
+    const expected = (await loadEntitlement(services)).aiCredits > 0;
+    const restored = expected && (await refreshEntitlement(services)).aiCredits > 0;
+    if (restored && (await send(services, jobId, polish))) return 'ready';
+    await discardPolish(services, jobId);
+    return 'noCredits';
+  });
+}
+
+/** Fetches results that were charged for but never arrived. It spends no credit. */
+export function collectLostPolishes(services: Services): Promise<void> {
+  const { credits, database } = services;
+  return polishQueue(services)(async () => {
+    for (const { key: jobId, payload: polish } of await database.read(polishes.list)) {
+      if (!(await database.read((db) => selectJob(db, jobId)))) {
+        await discardPolish(services, jobId);
+      } else if (!polish.result && (await credits.polishStatus(polish.requestKey)) === 'paid') {
+        await send(services, jobId, polish);
+      }
+    }
+  });
+}
