@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { CheckItem } from '@/types/findings';
 import type { Job } from '@/types/job';
 import type { Db } from './database';
@@ -19,22 +19,16 @@ export async function deleteJobRow(db: Db, { id, previousJobId }: Job, now: numb
   await db.delete(jobs).where(eq(jobs.id, id));
 }
 
-/** The end of the run of repeat visits that a job is part of. */
-export async function selectLastVisitId(db: Db, jobId: string): Promise<string> {
-  const thisAndLater = sql`(
-    with recursive later(id) as (
-      select ${jobId} union select next.id from ${jobs} next join later on next.previousJobId = later.id
-    ) select id from later
-  )`;
-  const notRepeated = sql`not exists (select 1 from ${jobs} next where next.previousJobId = ${jobs.id})`;
-  const [last] = await db
-    .select({ id: jobs.id })
-    .from(jobs)
-    .where(and(inArray(jobs.id, thisAndLater), notRepeated))
-    .orderBy(desc(jobs.createdAt))
-    .limit(1);
-  return last?.id ?? jobId;
-}
+/** Writes to the polished text if there is one, so that the draft stays as it was. */
+export const setJobText = (db: Db, jobId: string, text: string, now: number) =>
+  db
+    .update(jobs)
+    .set({
+      draftText: sql`iif(${jobs.finalText} is null, ${text}, ${jobs.draftText})`,
+      finalText: sql`iif(${jobs.finalText} is null, null, ${text})`,
+      updatedAt: now,
+    })
+    .where(eq(jobs.id, jobId));
 
 export const selectJobClient = async (db: Db, clientId: string) =>
   (await db.select().from(clients).where(eq(clients.id, clientId)))[0] ?? null;

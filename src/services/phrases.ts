@@ -1,11 +1,18 @@
 import { countCharacters } from '@tsuzuri/contract';
+import { z } from 'zod';
 import { PHRASE_LIMIT, RECENT_PHRASES } from '@/constants/jobs';
 import { recordDeletions } from '@/db/deletions';
 import { deletePhraseRows, selectPhrases, upsertPhrase } from '@/db/phrases';
 import type { PhraseKind } from '@/types/job';
+import { requiredText, validate } from '@/utils/validation';
 import { loadLocale } from './preferences';
 import type { Services } from './services';
 import { loadSuggestions } from './templates/suggestions';
+
+export const phraseRules = z.object({ text: requiredText(PHRASE_LIMIT, 'templates.errors.phraseEmpty') });
+
+/** So that one long report doesn't push out every other recent sentence. */
+const SENTENCES_PER_REPORT = 3;
 
 export interface OfferedPhrase {
   text: string;
@@ -43,8 +50,17 @@ export async function rememberPhrase(services: Services, kind: PhraseKind, typed
   if (text && countCharacters(text) <= PHRASE_LIMIT) await storePhrase(services, kind, text, false);
 }
 
-export const savePhrase = (services: Services, kind: PhraseKind, text: string) =>
-  storePhrase(services, kind, text.trim(), true);
+const sentencesOf = (text: string) => text.replace(/[。！？]|[.!?] /g, '$&\n').split('\n');
+
+/** Remembers the last sentences of `typed` that weren't there before. */
+export async function rememberSentences(services: Services, before: string, typed: string) {
+  const added = sentencesOf(typed).filter((sentence) => !before.includes(sentence.trim()));
+  for (const sentence of added.slice(-SENTENCES_PER_REPORT))
+    await rememberPhrase(services, 'sentence', sentence);
+}
+
+export const savePhrase = async (services: Services, kind: PhraseKind, text: string) =>
+  storePhrase(services, kind, validate(phraseRules, { text }).text, true);
 
 export const forgetPhrase = ({ database, now }: Services, kind: PhraseKind, text: string) =>
   database.write(async (db) => {

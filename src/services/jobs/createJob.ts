@@ -3,7 +3,7 @@ import { updatePreferences } from '@/db/settings';
 import type { Job } from '@/types/job';
 import type { Services } from '../services';
 import { listTemplates, requireTemplate, templateFields } from '../templates/listTemplates';
-import { givenFields, loadClientDefaults, tidyJob } from './jobChanges';
+import { checkedFields, loadClientDefaults } from './jobChanges';
 import { toJobRow } from './jobRow';
 import { addBlankChecks, type CheckName } from './templateChecks';
 
@@ -32,7 +32,7 @@ export async function storeNewJob(
   checks: CheckName[],
 ): Promise<Job> {
   const now = services.now();
-  const job = tidyJob({ ...BLANK_JOB, id: services.newId(), createdAt: now, ...fields, updatedAt: now });
+  const job: Job = { ...BLANK_JOB, id: services.newId(), createdAt: now, ...fields, updatedAt: now };
   await services.database.write(async (db) => {
     await insertJob(db, toJobRow(job));
     await addBlankChecks(services, db, job.id, checks);
@@ -48,7 +48,7 @@ export async function createJob(services: Services, fields: Partial<Job> & Pick<
   const fromClient = await loadClientDefaults(services, fields.clientId, templates);
   return storeNewJob(
     services,
-    { ...fromClient, ...templateFields(template), ...givenFields(fields) },
+    { ...fromClient, ...templateFields(template), ...checkedFields(fields) },
     template.checks,
   );
 }

@@ -1,25 +1,24 @@
 import { selectJobClient } from '@/db/jobs';
 import type { Client } from '@/types/business';
 import type { Job } from '@/types/job';
+import { validate } from '@/utils/validation';
 import { hasPro } from '../pro';
 import type { Services } from '../services';
+import { jobRules } from './jobRules';
 
 export type JobChanges = Partial<Omit<Job, 'id' | 'updatedAt'>>;
 
+const anyDetails = jobRules.partial();
+
 /** A field given as `undefined` counts as left out. */
-export const givenFields = <Fields extends object>(fields: Fields) =>
+const givenFields = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
 
-const oneLine = (text: string) => text.replace(/\s*[\r\n\t]\s*/g, ' ').trim();
-
-/** Drops stray spaces and pasted line breaks. An emptied title follows the template again. */
-export const tidyJob = (job: Job): Job => ({
-  ...job,
-  title: oneLine(job.title ?? '') || null,
-  propertyName: oneLine(job.propertyName),
-  address: oneLine(job.address),
-  addressee: job.addressee.trim(),
-});
+/** The given fields, with those that the user types checked and trimmed. */
+export function checkedFields<Fields extends JobChanges>(fields: Fields): Fields {
+  const given = givenFields(fields);
+  return { ...given, ...givenFields(validate(anyDetails, given)) };
+}
 
 /** What choosing a client sets on a job. A blank addressee or a template since deleted sets nothing. */
 export const clientDefaults = (client: Client, templates: { id: string }[]): JobChanges =>

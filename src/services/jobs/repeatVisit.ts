@@ -1,4 +1,3 @@
-import { selectLastVisitId } from '@/db/jobs';
 import type { Job } from '@/types/job';
 import { loadJobRecord } from '../jobRecord';
 import type { Services } from '../services';
@@ -7,11 +6,9 @@ import { storeNewJob } from './createJob';
 /** Today's job at the same property, with the same client, sections and checks, all blank. */
 export async function repeatVisit(services: Services, jobId: string): Promise<Job> {
   const { job, checks } = await loadJobRecord(services, jobId);
-  // March may be copied from January, and February's open issues must still show in it.
-  const previousJobId = await services.database.read((db) => selectLastVisitId(db, jobId));
   const { templateId, templateName, sections, layout, coverEnabled } = job;
   const { clientId, propertyName, address, addressee, lat, lng } = job;
   const format = { templateId, templateName, sections, layout, coverEnabled };
   const place = { clientId, propertyName, address, addressee, lat, lng };
-  return storeNewJob(services, { ...format, ...place, previousJobId }, checks);
+  return storeNewJob(services, { ...format, ...place, previousJobId: jobId }, checks);
 }

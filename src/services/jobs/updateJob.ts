@@ -1,10 +1,12 @@
 import { selectJob } from '@/db/jobRecord';
 import { replaceJob } from '@/db/jobs';
+import { noteTextChange } from '@/db/signatures';
+import { jobText } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import { AppError } from '@/utils/errors';
 import type { Services } from '../services';
 import { listTemplates, requireTemplate, templateFields } from '../templates/listTemplates';
-import { givenFields, loadClientDefaults, tidyJob, type JobChanges } from './jobChanges';
+import { checkedFields, loadClientDefaults, type JobChanges } from './jobChanges';
 import { toJobRow } from './jobRow';
 import { resortPhotos } from './resortPhotos';
 import { swapTemplateChecks } from './templateChecks';
@@ -23,12 +25,7 @@ export async function updateJob(services: Services, jobId: string, changes: JobC
     if (!before) throw new AppError('common.errors.jobGone');
     const now = services.now();
     const clientChanged = clientId !== undefined && clientId !== before.clientId;
-    let job = tidyJob({
-      ...before,
-      ...(clientChanged && fromClient),
-      ...givenFields(changes),
-      updatedAt: now,
-    });
+    let job: Job = { ...before, ...(clientChanged && fromClient), ...checkedFields(changes), updatedAt: now };
 
     if (job.templateId !== before.templateId) {
       const from = templates.find(({ id }) => id === before.templateId);
@@ -37,6 +34,7 @@ export async function updateJob(services: Services, jobId: string, changes: JobC
       await swapTemplateChecks(services, db, jobId, { from, to });
     }
     if (job.sections !== before.sections) await resortPhotos(db, before, job.sections, now);
+    if (jobText(job) !== jobText(before)) await noteTextChange(db, jobId, now);
     await replaceJob(db, toJobRow(job));
     return job;
   });
