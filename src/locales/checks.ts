@@ -41,6 +41,5 @@ export const checks = {
   removeWarning: { ja: '判定・測定値・備考も削除されます。', en: 'Its result, reading and note go with it.' },
   errors: {
     empty: { ja: '項目名を入力してください。', en: 'Name the item to check.' },
-    tooLong: { ja: '文字数が多すぎます。短くしてください。', en: 'This is too long. Please shorten it.' },
   },
 } satisfies Messages;

@@ -50,9 +50,5 @@ export const issues = {
   },
   errors: {
     empty: { ja: '指摘の内容を入力してください。', en: 'Describe the issue.' },
-    tooLong: {
-      ja: '内容は500文字以内で入力してください。',
-      en: 'Keep the description within 500 characters.',
-    },
   },
 } satisfies Messages;

@@ -44,7 +44,6 @@ export const signature = {
   },
   errors: {
     noName: { ja: 'お名前を入力してください。', en: 'Enter the signer’s name.' },
-    nameTooLong: { ja: 'お名前は40文字以内で入力してください。', en: 'Keep the name within 40 characters.' },
     emptyPad: { ja: '枠内にサインをお願いします。', en: 'Please sign in the box.' },
   },
 } satisfies Messages;

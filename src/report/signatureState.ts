@@ -1,5 +1,6 @@
 import type { JobRecord } from '@/types/job';
 import { digestOf } from '@/utils/digest';
+import { jobText } from './jobLabels';
 
 type Signable = Pick<JobRecord, 'job' | 'photos' | 'checks'>;
 
@@ -43,8 +44,7 @@ export function textDigest(record: Signable): string {
   const captions = shownPhotos(record)
     .map(({ id, caption, area }) => [id, caption.trim(), area])
     .filter(([, caption, area]) => caption || area);
-  const text = record.job.finalText ?? record.job.draftText;
-  return `${VERSION}:${digestOf([text.trim(), inAnyOrder(captions)])}`;
+  return `${VERSION}:${digestOf([jobText(record.job).trim(), inAnyOrder(captions)])}`;
 }
 
 /** Null for a job that nobody has signed. */

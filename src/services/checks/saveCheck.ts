@@ -4,15 +4,15 @@ import { updateCheckOrder, upsertCheck } from '@/db/checks';
 import { selectChecks } from '@/db/jobRecord';
 import { groupChecks } from '@/report/checkGroups';
 import { CHECK_RESULTS, type CheckItem } from '@/types/findings';
-import { checked, limitedText, requiredText } from '../findingRules';
+import { optionalText, requiredText, validate } from '@/utils/validation';
 import type { Services } from '../services';
 
 export const checkSchema = z.object({
-  area: limitedText(MAX_CHECK_CHARACTERS.area, 'checks.errors.tooLong'),
-  label: requiredText(MAX_CHECK_CHARACTERS.label, 'checks.errors.empty', 'checks.errors.tooLong'),
+  area: optionalText(MAX_CHECK_CHARACTERS.area),
+  label: requiredText(MAX_CHECK_CHARACTERS.label, 'checks.errors.empty'),
   result: z.enum(CHECK_RESULTS),
-  reading: limitedText(MAX_CHECK_CHARACTERS.reading, 'checks.errors.tooLong'),
-  note: limitedText(MAX_CHECK_CHARACTERS.note, 'checks.errors.tooLong'),
+  reading: optionalText(MAX_CHECK_CHARACTERS.reading),
+  note: optionalText(MAX_CHECK_CHARACTERS.note),
   photoId: z.string().nullable(),
 });
 export type CheckFields = z.infer<typeof checkSchema>;
@@ -34,7 +34,7 @@ export function saveCheck({ database, now, newId }: Services, draft: CheckDraft)
     const checks = await selectChecks(db, draft.jobId);
     const saved = checks.find(({ id }) => id === draft.id);
     const check: CheckItem = {
-      ...checked(checkSchema, { ...BLANK_CHECK, ...saved, ...draft }),
+      ...validate(checkSchema, { ...BLANK_CHECK, ...saved, ...draft }),
       id: saved?.id ?? newId(),
       jobId: draft.jobId,
       order: saved?.order ?? checks.length,

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { MAX_ISSUE_CHARACTERS } from '@/constants/findings';
 import { selectIssue, upsertIssue } from '@/db/issues';
 import { ISSUE_STATUSES, PRIORITIES, type Issue } from '@/types/findings';
-import { checked, requiredText } from '../findingRules';
+import { requiredText, validate } from '@/utils/validation';
 import type { Services } from '../services';
 
 export const issueSchema = z.object({
-  description: requiredText(MAX_ISSUE_CHARACTERS, 'issues.errors.empty', 'issues.errors.tooLong'),
+  description: requiredText(MAX_ISSUE_CHARACTERS, 'issues.errors.empty'),
   priority: z.enum(PRIORITIES),
   status: z.enum(ISSUE_STATUSES),
   photoId: z.string().nullable(),
@@ -26,7 +26,7 @@ export type IssueDraft = Pick<Issue, 'jobId'> & Partial<IssueFields & Pick<Issue
 export function saveIssue({ database, now, newId }: Services, draft: IssueDraft): Promise<Issue> {
   return database.write(async (db) => {
     const saved = draft.id ? await selectIssue(db, draft.id) : null;
-    const fields = checked(issueSchema, { ...BLANK_ISSUE, ...saved, ...draft });
+    const fields = validate(issueSchema, { ...BLANK_ISSUE, ...saved, ...draft });
     const issue: Issue = {
       ...fields,
       id: draft.id ?? newId(),

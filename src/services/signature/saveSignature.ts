@@ -4,15 +4,15 @@ import { upsertSignature } from '@/db/signatures';
 import { signedDigest, textDigest } from '@/report/signatureState';
 import type { Signature } from '@/types/findings';
 import { AppError } from '@/utils/errors';
-import { checked, requiredText } from '../findingRules';
+import { requiredText, validate } from '@/utils/validation';
 import { loadJobRecord } from '../jobRecord';
 import type { Services } from '../services';
 
 export const signerSchema = z.object({
-  signerName: requiredText(MAX_SIGNER_CHARACTERS, 'signature.errors.noName', 'signature.errors.nameTooLong'),
+  signerName: requiredText(MAX_SIGNER_CHARACTERS, 'signature.errors.noName'),
 });
 
-interface Signing {
+interface SignatureInput {
   jobId: string;
   signerName: string;
   /** The drawing, or null for an empty pad. */
@@ -21,23 +21,23 @@ interface Signing {
 }
 
 /** Signs the job as it stands now, in place of any earlier signature. */
-export async function saveSignature(services: Services, signing: Signing): Promise<Signature> {
+export async function saveSignature(services: Services, input: SignatureInput): Promise<Signature> {
   const { database, files, now, newId } = services;
-  const { signerName } = checked(signerSchema, signing);
-  if (!signing.png?.length) throw new AppError('signature.errors.emptyPad');
+  const { signerName } = validate(signerSchema, input);
+  if (!input.png?.length) throw new AppError('signature.errors.emptyPad');
 
-  const record = await loadJobRecord(services, signing.jobId);
+  const record = await loadJobRecord(services, input.jobId);
   const signature: Signature = {
-    jobId: signing.jobId,
+    jobId: input.jobId,
     signerName,
     imagePath: `signatures/${newId()}.png`,
-    signedAt: signing.signedAt ?? now(),
+    signedAt: input.signedAt ?? now(),
     digest: signedDigest(record),
     textDigest: textDigest(record),
     textUpdatedAt: null,
     updatedAt: now(),
   };
-  await files.documents.write(signature.imagePath, signing.png);
+  await files.documents.write(signature.imagePath, input.png);
   await database.write((db) => upsertSignature(db, signature));
   if (record.signature) await files.documents.remove(record.signature.imagePath);
   return signature;

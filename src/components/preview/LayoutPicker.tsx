@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { palette, radius, space } from '@/constants/theme';
+import { usePro } from '@/hooks/usePro';
+import { useT } from '@/hooks/useT';
+import { LAYOUTS, type Layout } from '@/types/job';
+import { tick } from '../common/haptics';
+import { ProPill } from '../common/ProPill';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { LayoutPicture } from './LayoutPicture';
+
+const isFree = (layout: Layout) => layout === 'report';
+/** Below this width, at normal text size, four names no longer fit in a row. */
+const FOUR_ACROSS_WIDTH = 350;
+
+interface LayoutPickerProps {
+  value: Layout;
+  onChange(layout: Layout): unknown;
+}
+
+/** A free user who picks a Pro layout is taken to the store. */
+export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
+  const t = useT();
+  const pro = usePro();
+  const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < FOUR_ACROSS_WIDTH;
+
+  function choose(layout: Layout) {
+    tick();
+    if (pro || isFree(layout)) onChange(layout);
+    else router.push('/store');
+  }
+  return (
+    <View role="radiogroup" aria-label={t('preview.layout')} style={styles.row}>
+      {LAYOUTS.map((layout) => (
+        <Tappable
+          key={layout}
+          role="radio"
+          aria-checked={layout === value}
+          style={[styles.choice, narrow && styles.twoAcross, layout === value && styles.chosen]}
+          onPress={() => choose(layout)}
+        >
+          <LayoutPicture layout={layout} />
+          <Txt variant="tag" centered color={layout === value ? palette.steelInk : palette.ink}>
+            {t(`preview.layouts.${layout}`)}
+          </Txt>
+          {!isFree(layout) && (
+            <View style={styles.badge}>
+              <ProPill />
+            </View>
+          )}
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.md, paddingTop: space.sm },
+  choice: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.md + 2,
+    paddingBottom: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  twoAcross: { flexBasis: '45%' },
+  chosen: { borderColor: palette.steel, backgroundColor: palette.steelTint },
+  badge: { position: 'absolute', top: -12 },
+});
