@@ -2,6 +2,8 @@ import type { Database } from '@/db/database';
 import type { Language } from '@/types/preferences';
 import type { Files } from './ports/files';
 import type { Images } from './ports/images';
+import type { Geocoder, ShareService } from './ports/links';
+import type { Billing, Credits } from './ports/paid';
 import type { Fonts, Printer } from './ports/printing';
 import type { Locator, Network, Picker, ShareSheet } from './ports/system';
 
@@ -16,6 +18,10 @@ export interface Services {
   locator: Locator;
   network: Network;
   picker: Picker;
+  shares: ShareService;
+  geocoder: Geocoder;
+  billing: Billing;
+  credits: Credits;
   phoneLanguage(): Language;
   now(): number;
   newId(): string;
