@@ -1,0 +1,20 @@
+import Libsql from 'libsql';
+import type { SqlConnection, SqlValue } from '@/db/connection';
+
+export interface NodeConnection extends SqlConnection {
+  close(): void;
+}
+
+export function openNodeConnection(file: string): NodeConnection {
+  const sqlite = new Libsql(file);
+  return {
+    execute: async (sql) => void sqlite.exec(sql),
+    async query(sql, parameters) {
+      const statement = sqlite.prepare(sql);
+      if (statement.columns().length > 0) return statement.raw().all(parameters) as SqlValue[][];
+      statement.run(parameters);
+      return [];
+    },
+    close: () => void sqlite.close(),
+  };
+}

@@ -1,0 +1,26 @@
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll } from 'vitest';
+import type { Services } from '@/services/services';
+import { closePrinter } from '../../dev/node/printer';
+import { createNodeServices, type NodeServices } from '../../dev/node/services';
+
+const folders: string[] = [];
+
+afterAll(async () => {
+  await closePrinter();
+  await Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true, maxRetries: 5 })));
+});
+
+/** An empty folder, removed when the test file ends. */
+export function testFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'tsuzuri-'));
+  folders.push(folder);
+  return folder;
+}
+
+/** A fresh install. Pass another's `folder` to restart that one. */
+export const testServices = (overrides: Partial<Services> & { folder?: string } = {}): NodeServices =>
+  createNodeServices({ ...overrides, folder: overrides.folder ?? testFolder() });
