@@ -217,11 +217,11 @@ export const deletions = sqliteTable(
   ],
 );
 
-/** Work for the server, kept until it is answered. */
+/** Work for the server, kept until it is answered. Unfinished purchases wait in the store's own queue. */
 export const pendingWork = sqliteTable(
   'pendingWork',
   {
-    kind: text({ enum: ['revoke', 'receipt', 'polish'] }).notNull(),
+    kind: text({ enum: ['revoke', 'polish'] }).notNull(),
     key: text().notNull(),
     payload: json<unknown>(),
     updatedAt: updatedAt(),

@@ -15,6 +15,8 @@ export interface Position {
 export interface Locator {
   /** With `ask`, shows the system's question if it has not been answered. */
   isAllowed(options: { ask: boolean }): Promise<boolean>;
+  /** The user has said no, as against not having been asked. */
+  isDenied(): Promise<boolean>;
   /** May never settle indoors, so callers set their own limit. */
   position(): Promise<Position>;
 }
