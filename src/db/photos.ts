@@ -1,0 +1,55 @@
+import { and, eq, inArray, max, or } from 'drizzle-orm';
+import type { Photo } from '@/types/photo';
+import type { Db } from './database';
+import { checks, deletions, issues, photos } from './schema';
+
+export const selectPhoto = async (db: Db, id: string): Promise<Photo | null> =>
+  (await db.select().from(photos).where(eq(photos.id, id)))[0] ?? null;
+
+export const selectPhotosById = (db: Db, ids: string[]): Promise<Photo[]> =>
+  db.select().from(photos).where(inArray(photos.id, ids));
+
+export async function selectNextOrder(db: Db, jobId: string): Promise<number> {
+  const [row] = await db
+    .select({ last: max(photos.order) })
+    .from(photos)
+    .where(eq(photos.jobId, jobId));
+  return (row?.last ?? -1) + 1;
+}
+
+/** Whether the user deleted the photo or its job, which a missing row alone doesn't prove. */
+export async function selectDeletedOwners(db: Db, { id, jobId }: Pick<Photo, 'id' | 'jobId'>) {
+  const rows = await db
+    .select({ tableName: deletions.tableName })
+    .from(deletions)
+    .where(
+      or(
+        and(eq(deletions.tableName, 'photos'), eq(deletions.rowId, id)),
+        and(eq(deletions.tableName, 'jobs'), eq(deletions.rowId, jobId)),
+      ),
+    );
+  return rows.map(({ tableName }) => tableName);
+}
+
+export const insertPhoto = (db: Db, photo: Photo) => db.insert(photos).values(photo);
+
+export const updatePhotoRows = (db: Db, ids: string[], changes: Partial<Photo>, now: number) =>
+  db
+    .update(photos)
+    .set({ ...changes, updatedAt: now })
+    .where(inArray(photos.id, ids));
+
+export const unpairFrom = (db: Db, beforeIds: string[], now: number) =>
+  db
+    .update(photos)
+    .set({ beforePhotoId: null, updatedAt: now })
+    .where(inArray(photos.beforePhotoId, beforeIds));
+
+/** What points at the photos is cleared here, not by the foreign keys, so that it counts as changed. */
+export async function deletePhotoRows(db: Db, ids: string[], now: number) {
+  await unpairFrom(db, ids, now);
+  for (const table of [issues, checks]) {
+    await db.update(table).set({ photoId: null, updatedAt: now }).where(inArray(table.photoId, ids));
+  }
+  await db.delete(photos).where(inArray(photos.id, ids));
+}

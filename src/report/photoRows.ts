@@ -1,0 +1,82 @@
+import type { Job, Section } from '@/types/job';
+import type { Photo } from '@/types/photo';
+import { findPairs } from './photoPairs';
+
+export interface NumberedPhoto {
+  /** From 1, through the whole job. */
+  number: number;
+  photo: Photo;
+  section: Section;
+}
+
+/** What stands under one heading. */
+export interface PhotoGroup {
+  /** One section or, for pairs, the before's and the after's. */
+  sections: Section[];
+  /** May be empty. */
+  area: string;
+  paired: boolean;
+  /** Two across: a before with its after, or one or two single photos. */
+  rows: NumberedPhoto[][];
+}
+
+export interface ArrangedPhotos {
+  groups: PhotoGroup[];
+  /** The same photos by number. */
+  photos: NumberedPhoto[];
+}
+
+/** Areas come as first met. Photos without one lead, so that they never seem to belong under a name. */
+function byArea<Item>(items: Item[], areaOf: (item: Item) => string): [string, Item[]][] {
+  const areas = new Map<string, Item[]>([['', []]]);
+  for (const item of items) {
+    const members = areas.get(areaOf(item)) ?? [];
+    members.push(item);
+    areas.set(areaOf(item), members);
+  }
+  return [...areas].filter(([, members]) => members.length > 0);
+}
+
+export const inRowsOf = <Item>(length: number, items: Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
+    items.slice(row * length, (row + 1) * length),
+  );
+
+/** The one order and numbering of a job's photos for every recipient. Excluded photos are left out. */
+export function arrangePhotos(job: Pick<Job, 'sections'>, jobPhotos: Photo[]): ArrangedPhotos {
+  const shown = jobPhotos.filter((photo) => !photo.excluded);
+  const pairs = findPairs(job, shown);
+  const inPair = new Set(pairs.flatMap(({ before, after }) => [before, after]));
+  // A restore can bring a photo whose section the job no longer has.
+  const sectionOf = (photo: Photo) =>
+    job.sections.find(({ key }) => key === photo.section) ?? job.sections[0];
+
+  const groups: PhotoGroup[] = [];
+  const photos: NumberedPhoto[] = [];
+  function numbered(photo: Photo, section: Section) {
+    const entry = { number: photos.length + 1, photo, section };
+    photos.push(entry);
+    return entry;
+  }
+
+  for (const section of job.sections) {
+    for (const afterSection of job.sections) {
+      const between = pairs.filter(
+        ({ before, after }) => sectionOf(before) === section && sectionOf(after) === afterSection,
+      );
+      for (const [area, members] of byArea(between, ({ before, after }) => before.area || after.area)) {
+        const rows = members.map(({ before, after }) => [
+          numbered(before, section),
+          numbered(after, afterSection),
+        ]);
+        groups.push({ sections: [section, afterSection], area, paired: true, rows });
+      }
+    }
+    const singles = shown.filter((photo) => sectionOf(photo) === section && !inPair.has(photo));
+    for (const [area, members] of byArea(singles, (photo) => photo.area)) {
+      const entries = members.map((photo) => numbered(photo, section));
+      groups.push({ sections: [section], area, paired: false, rows: inRowsOf(2, entries) });
+    }
+  }
+  return { groups, photos };
+}

@@ -1,0 +1,26 @@
+import { turned } from '@/report/printCopy';
+import type { Photo } from '@/types/photo';
+import type { Services } from '../services';
+import { cachedCopy } from './copies';
+
+export interface RecipientImageSpec {
+  longEdge: number;
+  quality: number;
+  /** Turns the pixels, for a reader that can't apply the user's rotation itself. */
+  rotated?: boolean;
+}
+
+/** The one source of every photo that leaves the phone for a recipient: marks burned in, and no EXIF. */
+export async function recipientImage(
+  services: Services,
+  photo: Photo,
+  spec: RecipientImageSpec,
+): Promise<{ path: string; width: number; height: number }> {
+  const storedEdge = Math.max(photo.width, photo.height);
+  const longEdge = Math.min(Math.round(spec.longEdge), storedEdge);
+  const rotation = spec.rotated ? photo.rotation : 0;
+  const path = await cachedCopy(services, 'copies', photo, { longEdge, quality: spec.quality, rotation });
+
+  const scaled = (pixels: number) => Math.max(1, Math.round((pixels * longEdge) / storedEdge));
+  return { path, ...turned({ width: scaled(photo.width), height: scaled(photo.height) }, rotation) };
+}

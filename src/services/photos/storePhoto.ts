@@ -1,0 +1,77 @@
+import { STORED_PHOTO } from '@/constants/photos';
+import type { Db } from '@/db/database';
+import { selectJob } from '@/db/jobRecord';
+import { insertPhoto, selectDeletedOwners, selectNextOrder, selectPhoto, unpairFrom } from '@/db/photos';
+import type { Job } from '@/types/job';
+import type { Photo } from '@/types/photo';
+import { AppError } from '@/utils/errors';
+import type { Services } from '../services';
+
+type StoredFile = Pick<Photo, 'filePath' | 'width' | 'height' | 'byteSize'>;
+export type PhotoDetails = Pick<Photo, 'jobId' | 'section'> & Partial<Photo>;
+export type Arrival = PhotoDetails & { id: string; receivedAt: number };
+
+export const storedPath = (id: string) => `photos/${id}.jpg`;
+
+/** Null on the word of a recorded deletion only: a job that is merely missing may come back in a restore. */
+async function findJobFor(db: Db, arrival: Arrival): Promise<Job | null> {
+  const deleted = await selectDeletedOwners(db, arrival);
+  if (deleted.includes('photos')) return null;
+  const job = await selectJob(db, arrival.jobId);
+  if (!job && !deleted.includes('jobs')) throw new AppError('common.errors.jobGone');
+  return job;
+}
+
+async function storeFile({ files, images }: Services, id: string, sourcePath: string): Promise<StoredFile> {
+  const { longEdge, quality } = STORED_PHOTO;
+  const { uri, width, height } = await images
+    .resize(await files.documents.uri(sourcePath), longEdge, { format: 'jpeg', quality })
+    .catch((cause: unknown) => {
+      throw new AppError('photos.errors.notAPicture', {}, { cause });
+    });
+  const filePath = storedPath(id);
+  await files.documents.adopt(uri, filePath);
+  const byteSize = await files.documents.size(filePath);
+  if (!byteSize) throw new AppError('photos.errors.emptyFile');
+  return { filePath, width, height, byteSize };
+}
+
+async function storeRow(db: Db, arrival: Arrival, file: StoredFile, now: number): Promise<Photo | null> {
+  const job = await findJobFor(db, arrival);
+  if (!job) return null;
+  // The job may have changed while the picture waited.
+  const section = job.sections.find(({ key }) => key === arrival.section) ?? job.sections[0];
+  const before = arrival.beforePhotoId ? await selectPhoto(db, arrival.beforePhotoId) : null;
+  if (before) await unpairFrom(db, [before.id], now);
+
+  const photo: Photo = {
+    id: arrival.id,
+    jobId: job.id,
+    section: section?.key ?? arrival.section,
+    ...file,
+    rotation: arrival.rotation ?? 0,
+    caption: arrival.caption ?? '',
+    area: arrival.area ?? before?.area ?? '',
+    takenAt: arrival.takenAt ?? null,
+    lat: arrival.lat ?? null,
+    lng: arrival.lng ?? null,
+    order: arrival.order ?? (await selectNextOrder(db, job.id)),
+    beforePhotoId: before?.id ?? null,
+    marks: arrival.marks ?? [],
+    excluded: arrival.excluded ?? false,
+    updatedAt: now,
+  };
+  await insertPhoto(db, photo);
+  return photo;
+}
+
+/** The file first, then its row. It can be repeated, and gives null if the photo or its job was deleted. */
+export async function storePhoto(services: Services, arrival: Arrival, sourcePath: string) {
+  const { database, now } = services;
+  const stored = await database.read((db) => selectPhoto(db, arrival.id));
+  if (stored) return stored;
+  if (!(await database.read((db) => findJobFor(db, arrival)))) return null;
+
+  const file = await storeFile(services, arrival.id, sourcePath);
+  return database.write((db) => storeRow(db, arrival, file, now()));
+}
