@@ -1,0 +1,43 @@
+import { userInfo } from 'node:os';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { migrateDatabase } from './migrate';
+
+export type Db = NodePgDatabase;
+export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
+
+/** An address without a user means the system's user, as it does to psql. pg only looks at `$USER`. */
+export function connectionOptions(url: string): pg.ClientConfig {
+  if (!url.includes('@')) pg.defaults.user ??= userInfo().username;
+  return { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
+}
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(url: string, connections = 1) {
+  const pool = new pg.Pool({ ...connectionOptions(url), max: connections });
+  // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  try {
+    await migrateDatabase(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db: onPool(pool), close: () => pool.end() };
+}
+
+function onPool(pool: pg.Pool): Db {
+  const on = (client: pg.Pool | pg.PoolClient) => drizzle({ client, casing: 'snake_case' });
+  const db: Db = on(pool);
+  // Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await on(client).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
