@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { saveTypedTradeName } from '@/services/company';
+import { saveTradeName } from '@/services/company';
 import { describeError } from '@/utils/errors';
 import { useT } from './useT';
 
@@ -15,7 +15,7 @@ export function useTradeNameDraft(stored: string) {
   function onChangeText(typed: string) {
     const nameBefore = draft?.nameBefore ?? stored;
     setDraft({ typed, nameBefore });
-    lastSave.current = saveTypedTradeName(services, typed, nameBefore)
+    lastSave.current = saveTradeName(services, typed, nameBefore)
       .catch((error: unknown) => error)
       .then((error) => {
         setRefusal(error);

@@ -2,6 +2,7 @@ import type { Messages } from './define';
 
 export const clients = {
   add: { ja: '取引先を追加', en: 'Add client' },
+  addFirst: { ja: '取引先を登録する', en: 'Save your first client' },
   edit: { ja: '取引先を編集', en: 'Edit client' },
   name: { ja: '取引先名', en: 'Name' },
   nameExample: { ja: '例：さくら不動産', en: 'e.g. Sakura Estates' },

@@ -53,32 +53,28 @@ async function replaceImage(
   if (replaced) await files.documents.remove(replaced);
 }
 
-function storeTradeName(services: Services, tradeName: string) {
-  return sealQueue(services)(async () => {
-    if ((await loadCompany(services)).tradeName === tradeName) return;
-    const svg = tradeName && (await sealSvg(services, tradeName));
-    const seal = svg
-      ? await services.images.draw({ svg, width: SEAL_PIXELS, height: SEAL_PIXELS }, { format: 'png' })
-      : null;
-    await replaceImage(services, 'sealPath', seal, { tradeName });
-  });
-}
-
-export async function saveTradeName(services: Services, name: string) {
-  await storeTradeName(services, validate(tradeNameRules, name));
+async function storeTradeName(services: Services, tradeName: string) {
+  if ((await loadCompany(services)).tradeName === tradeName) return;
+  const svg = tradeName && (await sealSvg(services, tradeName));
+  const seal = svg
+    ? await services.images.draw({ svg, width: SEAL_PIXELS, height: SEAL_PIXELS }, { format: 'png' })
+    : null;
+  await replaceImage(services, 'sealPath', seal, { tradeName });
 }
 
 /**
- * Saves a name that is still being typed. When it is refused, the name from before the typing comes back,
- * since the last keystroke that was accepted would be a longer name cut short.
+ * Stores the name and redraws the seal. While it is being typed, pass the name from before the typing: that
+ * comes back when this one is refused, since the last accepted keystroke would be a longer name cut short.
  */
-export async function saveTypedTradeName(services: Services, typed: string, nameBefore: string) {
-  try {
-    await saveTradeName(services, typed);
-  } catch (error) {
-    await storeTradeName(services, nameBefore);
-    throw error;
-  }
+export function saveTradeName(services: Services, name: string, nameBefore?: string) {
+  return sealQueue(services)(async () => {
+    try {
+      await storeTradeName(services, validate(tradeNameRules, name));
+    } catch (error) {
+      if (nameBefore !== undefined) await storeTradeName(services, nameBefore);
+      throw error;
+    }
+  });
 }
 
 export async function saveLogo(services: Services, uri: string) {
