@@ -12,12 +12,13 @@ export interface LiveLink extends ShareLink {
   revokePending: boolean;
 }
 
-/** The links to a job that a recipient can still open, newest first. */
-export async function selectLiveLinks(db: Db, jobId: string, now: number): Promise<LiveLink[]> {
+/** The links that a recipient can still open, newest first: one job's, or else all. */
+export async function selectLiveLinks(db: Db, now: number, jobId?: string): Promise<LiveLink[]> {
+  const ofJob = jobId === undefined ? undefined : eq(shareLinks.jobId, jobId);
   const links = await db
     .select()
     .from(shareLinks)
-    .where(and(eq(shareLinks.jobId, jobId), eq(shareLinks.revoked, false), gt(shareLinks.expiresAt, now)))
+    .where(and(ofJob, eq(shareLinks.revoked, false), gt(shareLinks.expiresAt, now)))
     .orderBy(desc(shareLinks.createdAt));
   const pending = new Set((await pendingRevokes.list(db)).map(({ key }) => key));
   return links.map((link) => ({ ...link, revokePending: pending.has(link.id) }));

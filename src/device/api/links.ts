@@ -4,8 +4,7 @@ import type { ApiClient } from './client';
 import { noContent } from './replies';
 
 export const createShareService = (api: ApiClient): ShareService => ({
-  create: (body, signal) =>
-    api.request({ method: 'POST', path: '/v1/shares', body, reply: createdShareSchema, signal }),
+  create: (body) => api.request({ method: 'POST', path: '/v1/shares', body, reply: createdShareSchema }),
   upload: (shareId, { name, uri }, options) =>
     api.upload({
       path: `/v1/shares/${shareId}/files/${encodeURIComponent(name)}`,

@@ -18,7 +18,7 @@ export async function queueRevokes(db: Db, links: Revocable[], now: number) {
 
 /** Call it in the transaction that deletes the job. Gives the number of links that are still live. */
 export async function queueJobRevokes(db: Db, jobId: string, now: number): Promise<number> {
-  const links = await selectLiveLinks(db, jobId, now);
+  const links = await selectLiveLinks(db, now, jobId);
   await queueRevokes(db, links, now);
   return links.length;
 }

@@ -8,7 +8,7 @@ export interface UploadOptions {
 
 /** One call to the server each, failing with a `ServerError`. Retries and rollback are the caller's. */
 export interface ShareService {
-  create(share: NewShare, signal?: AbortSignal): Promise<CreatedShare>;
+  create(share: NewShare): Promise<CreatedShare>;
   /** The link opens when the last listed file has arrived. Sending a file twice does no harm. */
   upload(shareId: string, file: { name: string; uri: string }, options?: UploadOptions): Promise<void>;
   /** Resolves once the share is gone, also if it already was. */
