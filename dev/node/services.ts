@@ -4,6 +4,8 @@ import { dirname, join } from 'node:path';
 import { DATABASE_PATH } from '@/constants/databaseFile';
 import { createDatabase } from '@/db/database';
 import type { Services } from '@/services/services';
+import { createStandInBilling } from '../paid/standInBilling';
+import { createMemoryServer } from '../standIns/memoryServer';
 import { createPhone, type Phone } from '../standIns/phone';
 import { openNodeConnection, type NodeConnection } from './connection';
 import { createNodeFiles, temporaryWriter, type WriteTemporary } from './files';
@@ -28,12 +30,16 @@ export function createNodeServices({
   mkdirSync(dirname(databaseFile), { recursive: true });
   const writeTemporary = temporaryWriter(folder);
   const { phone, system } = createPhone();
+  const files = createNodeFiles(folder);
+  const server = createMemoryServer({ files, now: overrides.now });
   let connection: NodeConnection | undefined;
 
   return {
     ...system,
+    ...server,
+    billing: createStandInBilling(overrides.credits ?? server.credits),
     database: createDatabase(async () => (connection ??= openNodeConnection(databaseFile))),
-    files: createNodeFiles(folder),
+    files,
     images: createNodeImages(writeTemporary),
     fonts: nodeFonts,
     printer: { print: async (html) => writeTemporary(await printWithChromium(html), 'pdf') },

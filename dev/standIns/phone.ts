@@ -55,6 +55,7 @@ export function createPhone() {
   };
   const locator: Locator = {
     isAllowed: async () => phone.position !== null,
+    isDenied: async () => phone.position === null,
     position: async () => phone.position ?? Promise.reject(new Error('Location is denied')),
   };
   const network: Network = {
