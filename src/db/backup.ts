@@ -1,12 +1,12 @@
 import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Db } from './database';
+import { pendingRevokes } from './links';
 import {
   checks,
   clients,
   deletions,
   issues,
   jobs,
-  pendingWork,
   photos,
   phrases,
   shareLinks,
@@ -39,7 +39,7 @@ export const selectSettingsRows = async (db: Db) => ({
   templates: await db.select().from(templates),
   phrases: await db.select().from(phrases),
   shareLinks: await db.select().from(shareLinks),
-  pendingRevokes: await db.select().from(pendingWork).where(eq(pendingWork.kind, 'revoke')),
+  pendingRevokes: (await pendingRevokes.list(db)).map(({ key, payload }) => ({ id: key, ...payload })),
   deletions: await db
     .select()
     .from(deletions)

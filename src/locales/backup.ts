@@ -5,6 +5,7 @@ export const backup = {
   data: { ja: 'データ', en: 'Data' },
   fileName: { ja: '現場つづり_バックアップ', en: 'Genba Tsuzuri backup' },
   photosFileName: { ja: '写真', en: 'Photos' },
+  noPhotos: { ja: '送れる写真がありません。', en: 'This job has no photos to send.' },
   jobs: { ja: '案件 {{count}}件', en: '{{count}} jobs', one: '1 job' },
   photos: { ja: '写真 {{count}}枚', en: '{{count}} photos', one: '1 photo' },
   others: { ja: 'その他 {{count}}件', en: '{{count}} other items', one: '1 other item' },

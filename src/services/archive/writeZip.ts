@@ -1,13 +1,9 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import type { Services } from '../services';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 
-export type AddEntry = (
-  name: string,
-  content: Uint8Array | string,
-  modifiedAt?: number | null,
-) => Promise<void>;
+export type AddEntry = (name: string, content: Uint8Array, modifiedAt?: number | null) => Promise<void>;
 
 // ZIP can't date an entry outside these years, and a camera with a flat battery can.
 const EARLIEST = Date.UTC(1980, 0, 3);
@@ -35,7 +31,7 @@ export async function writeZip(
     const entry = new ZipPassThrough(name);
     entry.mtime = Math.min(Math.max(modifiedAt ?? now(), EARLIEST), LATEST);
     zip.add(entry);
-    entry.push(typeof content === 'string' ? strToU8(content) : content, true);
+    entry.push(content, true);
     return flush();
   };
 

@@ -1,6 +1,6 @@
 import { PASSING_FOLDERS } from '@/constants/storage';
 import { removeDeletedFiles } from '../removeDeletedFiles';
-import { takeBackPlacedFiles } from '../restore/placedFiles';
+import { inRestoreTurn, takeBackPlacedFiles } from '../restore/journal';
 import type { Services } from '../services';
 
 /**
@@ -10,6 +10,6 @@ import type { Services } from '../services';
 export async function tidyUp(services: Services) {
   // First, since the rest writes to the database and the disk may be full.
   for (const folder of PASSING_FOLDERS) await services.files.cache.remove(folder);
-  await takeBackPlacedFiles(services);
+  await inRestoreTurn(services)(takeBackPlacedFiles, services);
   await removeDeletedFiles(services);
 }

@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { selectPathsInUse } from '@/db/storage';
+import { perApp } from '../perApp';
 import type { Services } from '../services';
 
 // A restore puts a job's files in place before its rows. This note lists the new ones until the rows are in.
@@ -8,7 +10,8 @@ const NOTE = 'restoring.json';
 export const notePlacedFiles = ({ files }: Services, paths: string[]) =>
   files.documents.write(NOTE, JSON.stringify(paths));
 
-export const keepPlacedFiles = ({ files }: Services) => files.documents.remove(NOTE);
+/** There is one note, so whoever writes or acts on it waits for their turn. */
+export const inRestoreTurn = perApp(() => pLimit(1));
 
 /** Takes back the files of a job whose restore was cut off. Each is a copy of one that the backup still holds. */
 export async function takeBackPlacedFiles({ files: { documents }, database }: Services) {
