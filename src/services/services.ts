@@ -22,6 +22,8 @@ export interface Services {
   geocoder: Geocoder;
   billing: Billing;
   credits: Credits;
+  /** The server's address, where its privacy page is too. */
+  serverUrl: string;
   phoneLanguage(): Language;
   now(): number;
   newId(): string;
