@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { Language } from '@/types/preferences';
 
 export interface ViewfinderHandle {
   /** Resolves with a temporary file's URI as soon as the picture is on disk. */
@@ -42,7 +43,7 @@ export interface HtmlPreviewProps {
 export interface DatePickerProps {
   value: number;
   label: string;
-  language: string;
+  language: Language;
   onPick(instant: number): void;
   onDismiss(): void;
 }
