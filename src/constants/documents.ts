@@ -1,9 +1,9 @@
 import type { FontWeight } from '@/types/document';
-import type { CheckResult } from '@/types/findings';
 
 // Lengths on paper are millimetres, and type sizes are points.
 export const MM_PER_INCH = 25.4;
 export const MM_PER_POINT = MM_PER_INCH / 72;
+export const PIXELS_PER_MM = 96 / MM_PER_INCH;
 
 /** A millimetre short of A4, so that no printer's rounding spills a page onto another. */
 export const PAGE = { width: 210, height: 296 } as const;
@@ -37,14 +37,6 @@ export const MONTHLY_MAX_JOBS = 50;
 
 export const PDF_MIME_TYPE = 'application/pdf';
 export const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-export const RESULT_SYMBOLS: Record<CheckResult, string> = {
-  good: '○',
-  watch: '△',
-  repair: '×',
-  notApplicable: '－',
-  unchecked: '',
-};
 
 export const FONT_WEIGHTS: FontWeight[] = [400, 700];
 export const SEAL_FONT_FILE = 'NotoSerifJP_700Bold.ttf';
