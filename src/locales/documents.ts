@@ -7,18 +7,6 @@ export const documents = {
     inspection: { ja: '点検記録表', en: 'Inspection record' },
     album: { ja: '写真帳', en: 'Photo album' },
   },
-  results: {
-    good: { ja: '良好', en: 'Good' },
-    watch: { ja: '要観察', en: 'Watch' },
-    repair: { ja: '要修理', en: 'Repair' },
-    notApplicable: { ja: '該当なし', en: 'Not applicable' },
-    unchecked: { ja: '未点検', en: 'Unchecked' },
-  },
-  priorities: {
-    high: { ja: '高', en: 'High' },
-    medium: { ja: '中', en: 'Medium' },
-    low: { ja: '低', en: 'Low' },
-  },
   fields: {
     number: { ja: 'No.', en: 'No.' },
     title: { ja: '件名', en: 'Title' },
@@ -108,6 +96,10 @@ export const documents = {
     tooManyJobs: {
       ja: '案件が{{jobs}}件あります。期間を短くする、取引先を選ぶ、チェックを外すなどして、{{max}}件以内にしてください。',
       en: '{{jobs}} jobs are selected, and one PDF holds {{max}}. Shorten the period, choose a client or untick some jobs.',
+    },
+    jobsChanged: {
+      ja: '選んだ案件の一部が、削除されたか期間外になりました。案件を選び直してください。',
+      en: 'Some of the chosen jobs were deleted or are no longer in this period. Choose the jobs again.',
     },
     noJobs: { ja: 'この期間の案件はありません', en: 'No jobs in this period' },
   },

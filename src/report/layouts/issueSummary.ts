@@ -1,0 +1,59 @@
+import { PHOTO_SLOTS } from '@/constants/documents';
+import type { SummaryEntry } from '@/types/document';
+import { formatDate } from '@/utils/dates';
+import { slimHeader } from '../blocks/letterhead';
+import { mountedPhoto } from '../blocks/photoCells';
+import { table, type Column, type Field } from '../blocks/table';
+import { byUrgency } from '../issueOrder';
+import type { DocumentContext } from '../jobContent';
+import { stack, textBlock, type Block } from '../page/block';
+import { centred, styles } from '../text/styles';
+
+/** `placeOf` names where an issue was found, for a summary that spans several properties. */
+export function issueSummary(
+  context: DocumentContext,
+  entries: SummaryEntry[],
+  fields: Field[],
+  placeOf: (entry: SummaryEntry) => string = () => '',
+): Block[] {
+  if (entries.length === 0) return [];
+  const { t, locale } = context;
+  const style = centred(styles.cell);
+  const rows = [...entries]
+    .sort((a, b) => byUrgency(a.issue, b.issue))
+    .map((entry, index) => ({ ...entry, number: index + 1 }));
+
+  const columns: Column<(typeof rows)[number]>[] = [
+    { label: t('documents.fields.number'), width: 11, style, cell: ({ number }) => String(number) },
+    {
+      label: t('documents.fields.priority'),
+      width: 18,
+      cell: ({ issue: { priority } }, width) =>
+        textBlock(t(`issues.priorities.${priority}`), width, {
+          ...style,
+          weight: priority === 'high' ? 700 : 400,
+        }),
+    },
+    {
+      label: t('documents.fields.description'),
+      width: 76,
+      cell: (row, width) =>
+        stack(
+          textBlock(placeOf(row), width, styles.note),
+          textBlock(row.issue.description, width, styles.cell),
+        ),
+    },
+    {
+      label: t('documents.fields.photo'),
+      width: 36,
+      cell: ({ photo }) => (photo ? mountedPhoto(photo, PHOTO_SLOTS.thumbnail) : ''),
+    },
+    {
+      label: t('documents.fields.foundOn'),
+      width: 34,
+      style,
+      cell: ({ issue }) => formatDate(issue.createdAt, locale),
+    },
+  ];
+  return [slimHeader(context, t('documents.headings.issueSummary'), fields), ...table(columns, rows, 5)];
+}

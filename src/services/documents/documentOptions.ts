@@ -1,0 +1,30 @@
+import type { DocumentOptions } from '@/types/document';
+import type { Job } from '@/types/job';
+import { AppError } from '@/utils/errors';
+import { loadCompany } from '../company';
+import { hasPro } from '../pro';
+import type { Services } from '../services';
+
+/** Saved Pro choices take effect only with Pro. A client's choice of cover outranks the company's. */
+export async function documentOptions(
+  services: Services,
+  job: Pick<Job, 'layout' | 'coverEnabled'>,
+): Promise<DocumentOptions> {
+  const [pro, company] = await Promise.all([hasPro(services), loadCompany(services)]);
+  return {
+    layout: pro ? job.layout : 'report',
+    cover: pro && (job.coverEnabled ?? company.coverEnabled),
+    issueSummary: pro && company.issueSummaryEnabled,
+    issuer: {
+      name: company.businessName || company.tradeName,
+      details: pro ? company.companyInfo : '',
+      sealPath: company.sealPath,
+      logoPath: pro ? company.logoPath : null,
+    },
+  };
+}
+
+/** For documents that have no free form to fall back on. */
+export async function requirePro(services: Services) {
+  if (!(await hasPro(services))) throw new AppError('documents.errors.needsPro');
+}

@@ -1,0 +1,76 @@
+import { translator } from '@/locales';
+import { jobChapter } from '@/report/jobDocument';
+import { monthlyDocument } from '@/report/monthlyDocument';
+import type { DocumentPlan } from '@/types/document';
+import type { Job } from '@/types/job';
+import type { TaskOptions } from '@/types/task';
+import { formatIsoDate } from '@/utils/dates';
+import { AppError } from '@/utils/errors';
+import { safeFileName } from '@/utils/fileName';
+import { checkpoint } from '@/utils/tasks';
+import { loadLocale } from '../preferences';
+import type { Services } from '../services';
+import { documentOptions, requirePro } from './documentOptions';
+import { loadJobContent, loadOpenIssues, unreadableIn } from './loadContent';
+import { findMonthlyJobs, jobCountProblem, mixedRecipients, type Period } from './monthlyRules';
+
+/** One recipient's newest addressee and choice of cover. Several recipients have neither. */
+async function recipientChoices(services: Services, jobs: Job[]) {
+  const isMixed = (await mixedRecipients(services, jobs)).length > 0;
+  const newestFirst = isMixed ? [] : [...jobs].reverse();
+  return {
+    addressee: newestFirst.find((job) => job.addressee)?.addressee ?? '',
+    coverEnabled: newestFirst.find((job) => job.coverEnabled !== null)?.coverEnabled ?? null,
+  };
+}
+
+/** The jobs of the period that `jobIds` names, as one document. */
+export async function planMonthlyDocument(
+  services: Services,
+  { from, to, jobIds }: Period & { jobIds: string[] },
+  { signal }: TaskOptions = {},
+): Promise<DocumentPlan> {
+  await requirePro(services);
+  const chosen = (await findMonthlyJobs(services, { from, to })).filter(({ id }) => jobIds.includes(id));
+  const problem = jobCountProblem(chosen.length);
+  if (problem) throw problem;
+  if (chosen.length < new Set(jobIds).size) throw new AppError('documents.errors.jobsChanged');
+
+  const locale = await loadLocale(services);
+  const t = translator(locale.language);
+  const { addressee, coverEnabled } = await recipientChoices(services, chosen);
+  const { issuer, cover, issueSummary } = await documentOptions(services, { layout: 'report', coverEnabled });
+  const context = { t, locale, issuer };
+
+  const jobs = [];
+  for (const { id, layout } of chosen) {
+    await checkpoint(signal);
+    const loaded = await loadJobContent(services, id, locale);
+    jobs.push({ ...loaded, chapter: jobChapter(context, loaded.content, layout) });
+  }
+  const summary = await loadOpenIssues(
+    services,
+    chosen.map(({ id }) => id),
+  );
+  await checkpoint(signal);
+
+  const { openIssues } = summary;
+  const { title, pages } = monthlyDocument(context, {
+    from,
+    to,
+    addressee,
+    cover,
+    issueSummary,
+    jobs,
+    openIssues,
+  });
+  const nameParts = [formatIsoDate(from), formatIsoDate(to), t('documents.headings.monthly'), addressee];
+  return {
+    title,
+    fileName: safeFileName(nameParts, '.pdf'),
+    language: locale.language,
+    pages,
+    pageCount: pages.length,
+    unreadablePhotos: unreadableIn(issueSummary ? [...jobs, summary] : jobs),
+  };
+}

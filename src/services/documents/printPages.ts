@@ -1,0 +1,80 @@
+import { MAX_PRINT_HTML_BYTES } from '@/constants/documents';
+import { pageFonts } from '@/report/page/pageFonts';
+import type { DocumentPlan, Sharpness } from '@/types/document';
+import type { TaskOptions } from '@/types/task';
+import { AppError } from '@/utils/errors';
+import { checkpoint } from '@/utils/tasks';
+import { outboxPath } from '../outbox';
+import type { Services } from '../services';
+import { joinPdfs } from './joinPdfs';
+import { pageHtml, readyPage, type ReadyPage } from './pageHtml';
+
+const BASE64_GROWTH = 4 / 3;
+/** More than the markup of a full line of Japanese. */
+const BYTES_PER_SHAPE = 400;
+
+/** The pages of one print call, and the size that their HTML will have. */
+interface Part {
+  pages: ReadyPage[];
+  fontFiles: string[];
+  bytes: number;
+}
+
+const EMPTY_PART: Part = { pages: [], fontFiles: [], bytes: 0 };
+
+function withPage(part: Part, ready: ReadyPage): Part {
+  const fonts = pageFonts([ready.page]).filter(({ fileName }) => !part.fontFiles.includes(fileName));
+  const inlined = [...ready.files, ...fonts].reduce((sum, { byteSize }) => sum + byteSize, 0);
+  return {
+    pages: [...part.pages, ready],
+    fontFiles: [...part.fontFiles, ...fonts.map(({ fileName }) => fileName)],
+    bytes: part.bytes + inlined * BASE64_GROWTH + ready.page.length * BYTES_PER_SHAPE,
+  };
+}
+
+/** Prints to `path` in the cache. A large document goes in parts, so its photos are never all in memory as text. */
+export async function printPages(
+  services: Services,
+  plan: DocumentPlan,
+  { path, sharpness }: { path: string; sharpness: Sharpness },
+  { signal, onProgress }: TaskOptions,
+) {
+  const { cache } = services.files;
+  const partPaths: string[] = [];
+  let stepsDone = 0;
+  // Each page is readied and then printed, and the last step joins the parts.
+  const advance = (steps: number) => onProgress?.((stepsDone += steps), 2 * plan.pageCount + 1);
+
+  async function printPart(pages: ReadyPage[]): Promise<string> {
+    const html = await pageHtml(services, plan, pages);
+    await checkpoint(signal);
+    const uri = await services.printer.print(html).catch((cause: unknown) => {
+      throw new AppError('documents.errors.printFailed', {}, { cause });
+    });
+    const partPath = outboxPath(services, 'part.pdf');
+    partPaths.push(partPath);
+    await cache.adopt(uri, partPath);
+    advance(pages.length);
+    await checkpoint(signal);
+    return partPath;
+  }
+
+  try {
+    let part = EMPTY_PART;
+    for (const page of plan.pages) {
+      await checkpoint(signal);
+      const ready = await readyPage(services, page, sharpness);
+      const grown = withPage(part, ready);
+      const isFull = grown.bytes > MAX_PRINT_HTML_BYTES && part.pages.length > 0;
+      if (isFull) await printPart(part.pages);
+      part = isFull ? withPage(EMPTY_PART, ready) : grown;
+      advance(1);
+    }
+    const lastPath = await printPart(part.pages);
+    if (partPaths.length === 1) await cache.adopt(await cache.uri(lastPath), path);
+    else await cache.write(path, await joinPdfs(cache, partPaths, plan, signal));
+    advance(1);
+  } finally {
+    for (const partPath of partPaths) await cache.remove(partPath);
+  }
+}
