@@ -1,18 +1,16 @@
-import type { Job, Phase } from '@/types/job';
+import type { Phase } from '@/types/job';
 import type { Photo } from '@/types/photo';
-
-type Sectioned = Pick<Job, 'sections'>;
+import { sectionOf, type Sectioned } from './photoSections';
 
 export interface PhotoPair {
   before: Photo;
   after: Photo;
 }
 
-export const phaseOf = (job: Sectioned, sectionKey: string): Phase =>
-  job.sections.find(({ key }) => key === sectionKey)?.phase ?? 'none';
+export const phaseOf = (job: Sectioned, photo: Photo): Phase => sectionOf(job, photo)?.phase ?? 'none';
 
 export const photosInPhase = (job: Sectioned, photos: Photo[], phase: Phase) =>
-  photos.filter((photo) => phaseOf(job, photo.section) === phase);
+  photos.filter((photo) => phaseOf(job, photo) === phase);
 
 export const canPair = ({ sections }: Sectioned) =>
   sections.some(({ phase }) => phase === 'before') && sections.some(({ phase }) => phase === 'after');

@@ -1,6 +1,7 @@
-import type { Job, Section } from '@/types/job';
+import type { Section } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import { findPairs } from './photoPairs';
+import { sectionOf, type Sectioned } from './photoSections';
 
 export interface NumberedPhoto {
   /** From 1, through the whole job. */
@@ -43,13 +44,10 @@ export const inRowsOf = <Item>(length: number, items: Item[]): Item[][] =>
   );
 
 /** The one order and numbering of a job's photos for every recipient. Excluded photos are left out. */
-export function arrangePhotos(job: Pick<Job, 'sections'>, jobPhotos: Photo[]): ArrangedPhotos {
+export function arrangePhotos(job: Sectioned, jobPhotos: Photo[]): ArrangedPhotos {
   const shown = jobPhotos.filter((photo) => !photo.excluded);
   const pairs = findPairs(job, shown);
   const inPair = new Set(pairs.flatMap(({ before, after }) => [before, after]));
-  // A restore can bring a photo whose section the job no longer has.
-  const sectionOf = (photo: Photo) =>
-    job.sections.find(({ key }) => key === photo.section) ?? job.sections[0];
 
   const groups: PhotoGroup[] = [];
   const photos: NumberedPhoto[] = [];
@@ -62,7 +60,7 @@ export function arrangePhotos(job: Pick<Job, 'sections'>, jobPhotos: Photo[]): A
   for (const section of job.sections) {
     for (const afterSection of job.sections) {
       const between = pairs.filter(
-        ({ before, after }) => sectionOf(before) === section && sectionOf(after) === afterSection,
+        ({ before, after }) => sectionOf(job, before) === section && sectionOf(job, after) === afterSection,
       );
       for (const [area, members] of byArea(between, ({ before, after }) => before.area || after.area)) {
         const rows = members.map(({ before, after }) => [
@@ -72,7 +70,7 @@ export function arrangePhotos(job: Pick<Job, 'sections'>, jobPhotos: Photo[]): A
         groups.push({ sections: [section, afterSection], area, paired: true, rows });
       }
     }
-    const singles = shown.filter((photo) => sectionOf(photo) === section && !inPair.has(photo));
+    const singles = shown.filter((photo) => sectionOf(job, photo) === section && !inPair.has(photo));
     for (const [area, members] of byArea(singles, (photo) => photo.area)) {
       const entries = members.map((photo) => numbered(photo, section));
       groups.push({ sections: [section], area, paired: false, rows: inRowsOf(2, entries) });

@@ -2,6 +2,7 @@ import { STORED_PHOTO } from '@/constants/photos';
 import type { Db } from '@/db/database';
 import { selectJob } from '@/db/jobRecord';
 import { insertPhoto, selectDeletedOwners, selectNextOrder, selectPhoto, unpairFrom } from '@/db/photos';
+import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import { AppError } from '@/utils/errors';
@@ -40,7 +41,7 @@ async function storeRow(db: Db, arrival: Arrival, file: StoredFile, now: number)
   const job = await findJobFor(db, arrival);
   if (!job) return null;
   // The job may have changed while the picture waited.
-  const section = job.sections.find(({ key }) => key === arrival.section) ?? job.sections[0];
+  const section = sectionOf(job, arrival);
   const before = arrival.beforePhotoId ? await selectPhoto(db, arrival.beforePhotoId) : null;
   if (before) await unpairFrom(db, [before.id], now);
 

@@ -1,0 +1,33 @@
+import { useJob } from '@/hooks/useJob';
+import { useJobPhotos } from '@/hooks/useJobPhotos';
+import { useT } from '@/hooks/useT';
+import { inSectionOrder } from '@/report/photoSections';
+import { Labelled } from '../common/Labelled';
+import { PhotoStrip } from './PhotoStrip';
+
+interface PhotoChooserProps {
+  jobId: string;
+  value: string | null;
+  onChange(photoId: string | null): unknown;
+}
+
+/** A labelled field that links one of a job's photos. */
+export function PhotoChooser({ jobId, ...choice }: PhotoChooserProps) {
+  const t = useT();
+  const { data: job } = useJob(jobId);
+  const { data: photos } = useJobPhotos(jobId);
+  const label = t('photos.chooser.label');
+  return (
+    <Labelled label={label} hint={photos?.length === 0 ? t('photos.chooser.empty') : undefined}>
+      {job && !!photos?.length && (
+        <PhotoStrip
+          label={label}
+          noneLabel={t('photos.chooser.none')}
+          job={job}
+          photos={inSectionOrder(job, photos)}
+          {...choice}
+        />
+      )}
+    </Labelled>
+  );
+}
