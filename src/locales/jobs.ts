@@ -33,6 +33,10 @@ export const jobs = {
     address: { ja: '住所', en: 'Address' },
     client: { ja: '取引先', en: 'Client' },
     noClient: { ja: '指定なし', en: 'No client' },
+    noClientsYet: {
+      ja: '「取引先」タブで登録すると、ここで選べます。',
+      en: 'Add clients on the Clients tab to choose them here.',
+    },
     clientHint: {
       ja: '宛名・レイアウト・テンプレート・表紙をまとめて設定',
       en: 'Sets the addressee, layout, template and cover',
@@ -71,7 +75,6 @@ export const jobs = {
     camera: { ja: 'カメラ', en: 'Camera' },
     preview: { ja: 'PDFを確認', en: 'Preview PDF' },
     link: { ja: 'リンク共有', en: 'Share link' },
-    sentOn: { ja: '{{date}}に送付', en: 'Sent on {{date}}' },
   },
   notes: {
     title: { ja: '報告内容', en: 'Notes' },
@@ -100,9 +103,5 @@ export const jobs = {
       en: 'Its photos, checks, issues and signature are deleted too, and its links are revoked. This can’t be undone.',
     },
     done: { ja: '案件を削除しました', en: 'Job deleted' },
-    linksStayLive: {
-      ja: '共有リンクは、次にオンラインで接続できるまで有効のままです。',
-      en: 'The job’s link stays live until the phone is online and can revoke it.',
-    },
   },
 } satisfies Messages;

@@ -2,7 +2,6 @@ import type { Messages } from './define';
 
 export const templates = {
   label: { ja: 'テンプレート', en: 'Template' },
-  sectionList: { ja: '区分：{{sections}}', en: 'Sections: {{sections}}' },
   checkCount: { ja: '点検項目 {{count}}件', en: '{{count}} checks', one: '1 check' },
   own: {
     save: { ja: 'テンプレートとして保存', en: 'Save as template' },

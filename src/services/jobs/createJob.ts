@@ -5,17 +5,12 @@ import type { Services } from '../services';
 import { listTemplates, requireTemplate, templateFields } from '../templates/listTemplates';
 import { checkedFields, loadClientDefaults } from './jobChanges';
 import { toJobRow } from './jobRow';
+import { BLANK_DETAILS } from './jobRules';
 import { addBlankChecks, type CheckName } from './templateChecks';
 
 const BLANK_JOB = {
-  title: null,
+  ...BLANK_DETAILS,
   templateName: null,
-  clientId: null,
-  propertyName: '',
-  address: '',
-  addressee: '',
-  lat: null,
-  lng: null,
   status: 'draft',
   sentAt: null,
   draftText: '',

@@ -25,6 +25,16 @@ export const jobRules = z.object({
 });
 export type JobDetails = z.infer<typeof jobRules>;
 
+export const BLANK_DETAILS = {
+  title: null,
+  clientId: null,
+  propertyName: '',
+  address: '',
+  addressee: '',
+  lat: null,
+  lng: null,
+} satisfies Partial<JobDetails>;
+
 const namedSection = z.object({
   key: z.string(),
   label: requiredText(SECTION_LABEL_LIMIT, 'templates.errors.sectionEmpty'),

@@ -1,5 +1,6 @@
 import { selectJob } from '@/db/jobRecord';
 import { replaceJob } from '@/db/jobs';
+import { updatePreferences } from '@/db/settings';
 import { noteTextChange } from '@/db/signatures';
 import { jobText } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
@@ -32,6 +33,7 @@ export async function updateJob(services: Services, jobId: string, changes: JobC
       const to = requireTemplate(templates, job.templateId);
       job = { ...job, ...templateFields(to) };
       await swapTemplateChecks(services, db, jobId, { from, to });
+      await updatePreferences(db, { lastTemplateId: to.id }, now);
     }
     if (job.sections !== before.sections) await resortPhotos(db, before, job.sections, now);
     if (jobText(job) !== jobText(before)) await noteTextChange(db, jobId, now);

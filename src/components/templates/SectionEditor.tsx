@@ -1,0 +1,75 @@
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { FormField } from '@/components/common/FormField';
+import { IconButton } from '@/components/common/IconButton';
+import { layout } from '@/components/common/layout';
+import { SECTION_LABEL_LIMIT } from '@/constants/jobs';
+import { palette, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import type { NamedSections } from '@/services/jobs/jobRules';
+import { PHASES } from '@/types/job';
+
+interface SectionEditorProps {
+  control: Control<NamedSections>;
+  index: number;
+  count: number;
+  onMove(to: number): void;
+  onRemove(): void;
+}
+
+export function SectionEditor({ control, index, count, onMove, onRemove }: SectionEditorProps) {
+  const t = useT();
+  const { value, onChange } = useController({ control, name: `sections.${index}.phase` }).field;
+  const place = { number: index + 1 };
+  return (
+    <View style={styles.section}>
+      <View style={styles.nameRow}>
+        <View style={layout.fill}>
+          <FormField
+            control={control}
+            name={`sections.${index}.label`}
+            label={t('templates.sections.name', place)}
+            hideLabel
+            placeholder={t('templates.sections.nameExample')}
+            limit={SECTION_LABEL_LIMIT}
+            trailing={
+              count > 1 && (
+                <IconButton
+                  icon="trash-outline"
+                  variant="plain"
+                  label={t('templates.sections.remove', place)}
+                  onPress={onRemove}
+                />
+              )
+            }
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          label={t('templates.sections.moveUp', place)}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={t('templates.sections.moveDown', place)}
+          disabled={index === count - 1}
+          onPress={() => onMove(index + 1)}
+        />
+      </View>
+      <ChipGroup
+        label={t('templates.sections.phase', place)}
+        hideLabel
+        options={PHASES.map((phase) => ({ value: phase, label: t(`templates.phases.${phase}`) }))}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.line },
+  nameRow: { flexDirection: 'row', gap: space.xs },
+});

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import { toast } from 'sonner-native';
+import { deleteJob } from '@/services/jobs/deleteJob';
+import { repeatVisit } from '@/services/jobs/repeatVisit';
+import { shootFirst } from '@/services/jobs/shootFirst';
+import { useAction } from './useAction';
+import { useAsk } from './useAsk';
+import { useGoBack } from './useGoBack';
+import { useT } from './useT';
+
+const WARNING_TIME_MS = 8000;
+
+export function useShootFirst() {
+  const router = useRouter();
+  return useAction(async (services) => {
+    const { id } = await shootFirst(services);
+    // The job goes under the camera, so that closing the camera leads to it.
+    router.push(`/job/${id}`);
+    router.push(`/job/${id}/camera`);
+  });
+}
+
+export function useRepeatVisit(jobId: string) {
+  const t = useT();
+  const router = useRouter();
+  return useAction(async (services) => {
+    const { id } = await repeatVisit(services, jobId);
+    router.replace(`/job/${id}`);
+    toast.success(t('jobs.repeat.done'));
+  });
+}
+
+export function useDeleteJob(jobId: string) {
+  const t = useT();
+  const ask = useAsk();
+  const goBack = useGoBack();
+  return useAction(async (services) => {
+    const confirmed = await ask({
+      title: t('jobs.delete.title'),
+      message: t('jobs.delete.message'),
+      confirm: t('common.delete'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    goBack();
+    const { linksStayLive } = await deleteJob(services, jobId);
+    if (linksStayLive) toast.warning(t('links.revokeQueued'), { duration: WARNING_TIME_MS });
+    else toast.success(t('jobs.delete.done'));
+  });
+}
