@@ -14,6 +14,7 @@ import { addSecurityHeaders } from './http/securityHeaders';
 import { addAuthentication } from './installs/authenticate';
 import { installRoutes } from './installs/routes';
 import { recipientRoutes } from './page/routes';
+import { paidRoutes, type PaidParts } from './paid/plugin';
 import { privacyRoutes } from './privacy/routes';
 import type { Settings } from './settings';
 import { shareRoutes } from './shares/routes';
@@ -21,6 +22,7 @@ import { shareRoutes } from './shares/routes';
 /** What an entry hands in. */
 export interface ServerParts {
   settings: Settings;
+  paid: PaidParts;
   now?: () => Date;
 }
 
@@ -30,7 +32,7 @@ const LONGEST_REQUEST_MS = 60 * 60 * 1000;
 const CALLERS_COUNTED = 100_000;
 
 /** Connects, migrates and adds every route. The caller listens, and closing the app closes the database. */
-export async function createServer({ settings, now = () => new Date() }: ServerParts) {
+export async function createServer({ settings, paid, now = () => new Date() }: ServerParts) {
   const app = fastify({
     logger: loggerOptions(settings),
     trustProxy: settings.TRUSTED_PROXIES,
@@ -63,6 +65,7 @@ export async function createServer({ settings, now = () => new Date() }: ServerP
   void app.register(shareRoutes, context);
   void app.register(recipientRoutes, { ...context, prefix: '/s' });
   void app.register(addressRoutes, context);
+  void app.register(paidRoutes, { ...context, ...paid });
   void app.register(privacyRoutes, context);
   return { app, context };
 }

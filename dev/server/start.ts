@@ -3,12 +3,13 @@ import { savePoints } from '../../server/addresses/savePoints';
 import { createServer } from '../../server/app';
 import type { Environment } from '../../server/settings';
 import { SAMPLE_ADDRESSES } from '../links/sampleAddresses';
+import { devPaidParts } from '../paid/serverParts';
 import { devSettings } from './settings';
 
 /** The real server with stand-ins handed in, on a database that exists. */
 export async function startDevServer(environment: Environment) {
   const settings = devSettings(environment);
-  const { app, context } = await createServer({ settings });
+  const { app, context } = await createServer({ settings, paid: devPaidParts });
   // A phone has no origin, but the app in a browser calls from another port of this machine.
   await app.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { authorizationOf } from '@tsuzuri/contract';
+import { devPaidParts } from '../../dev/paid/serverParts';
 import { devSettings } from '../../dev/server/settings';
 import { createServer, type ServerParts } from '../app';
 import type { Environment } from '../settings';
@@ -24,7 +25,7 @@ export async function testStorage() {
 export async function testServer({ env, ...parts }: { env?: Environment } & Partial<ServerParts> = {}) {
   const storage = await testStorage();
   const settings = devSettings({ LOG_LEVEL: 'silent', ...storage.env, ...env });
-  const { app, context } = await createServer({ settings, ...parts });
+  const { app, context } = await createServer({ settings, paid: devPaidParts, ...parts });
   return {
     app,
     context,

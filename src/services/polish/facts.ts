@@ -19,7 +19,8 @@ const NUMBER = `${ARABIC}(?:[百千万億]+(?:${ARABIC})?)*`;
 const KANJI_NUMBER = '[〇一二三四五六七八九十百千][〇一二三四五六七八九十百千万億]*';
 const ANY_NUMBER = `(${NUMBER}|${KANJI_NUMBER})`;
 // Without a counter, kanji numerals are mostly parts of words: 一部, 十分, 万一.
-const COUNTER = '(?:[箇かヶカケヵ][所月]|時間|週間|[個本台枚回階件名人基点年月日号])';
+const COUNTER = '(?:[箇かヶカケヵ]所|[個本台枚回件名人基点号])';
+const PERIOD = '([箇かヶカケヵ]月|時間|週間|[年月日])';
 const UNIT_NAMES: Record<string, string> = {
   ミリメートル: 'mm',
   ミリ: 'mm',
@@ -60,6 +61,11 @@ const RULES = [
     (minus, number, unit) =>
       `${minus && '-'}${numeralValue(number)} ${UNIT_NAMES[unit] ?? unit.toLowerCase()}`,
   ),
+  rule(
+    `${ANY_NUMBER}${PERIOD}`,
+    (number, period) => `${numeralValue(number)} ${period.replace(/.月/, 'か月')}`,
+  ),
+  rule(`${ANY_NUMBER}(?:階|f\\b)`, (number) => `floor ${numeralValue(number)}`),
   rule('\\b(\\d+(?!(?:st|nd|rd|th|am|pm)\\b)[a-z][a-z\\d]*(?:-[a-z\\d]+)*)', codeName),
   rule(`(${NUMBER})${COUNTER}?|(${KANJI_NUMBER})${COUNTER}`, (arabic, kanji) =>
     String(numeralValue(arabic || kanji)),

@@ -1,0 +1,67 @@
+import { X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { POLISH_TIMEOUT_MS } from '@tsuzuri/contract';
+import { z } from 'zod';
+
+/** Leaves time for the server's refusal to reach the app before the app gives up. */
+export const LONGEST_POLISH_SECONDS = POLISH_TIMEOUT_MS / 1000 - 5;
+
+/** Each group is given whole or not at all. */
+const GROUPS = [
+  ['APPLE_BUNDLE_ID', 'APPLE_APP_ID', 'APPLE_ROOT_CERTIFICATES'],
+  ['GOOGLE_PACKAGE_NAME', 'GOOGLE_SERVICE_ACCOUNT'],
+  ['POLISH_URL', 'POLISH_MODEL'],
+] as const;
+
+const readAs = <Value>(read: (text: string) => Value, message: string) =>
+  z.string().transform((text, context) => {
+    try {
+      return read(text);
+    } catch {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    }
+  });
+
+const readCertificates = (paths: string) =>
+  paths.split(',').map((path) => new X509Certificate(readFileSync(path.trim())).raw);
+const readServiceAccount = (path: string) =>
+  z
+    .object({ client_email: z.string(), private_key: z.string() })
+    .parse(JSON.parse(readFileSync(path, 'utf8')));
+const readObject = (json: string) => z.record(z.string(), z.unknown()).parse(JSON.parse(json));
+
+/** Each is described in docs/purchases.md. */
+export const paidSettingsSchema = z
+  .object({
+    APPLE_BUNDLE_ID: z.string().optional(),
+    APPLE_APP_ID: z.coerce.number().int().positive().optional(),
+    APPLE_ROOT_CERTIFICATES: readAs(
+      readCertificates,
+      'must be certificate files, separated by commas',
+    ).optional(),
+    APPLE_ONLINE_CHECKS: z.stringbool().default(true),
+    GOOGLE_PACKAGE_NAME: z.string().optional(),
+    GOOGLE_SERVICE_ACCOUNT: readAs(readServiceAccount, 'must be the path of a JSON key file').optional(),
+    POLISH_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+    POLISH_MODEL: z.string().optional(),
+    POLISH_API_KEY: z.string().optional(),
+    POLISH_EXTRA_BODY: readAs(readObject, 'must be a JSON object').optional(),
+    POLISH_TIMEOUT_SECONDS: z.coerce
+      .number()
+      .int()
+      .positive()
+      .max(LONGEST_POLISH_SECONDS)
+      .default(LONGEST_POLISH_SECONDS),
+  })
+  .superRefine((settings, context) => {
+    for (const group of GROUPS) {
+      const given = group.find((name) => settings[name]);
+      for (const name of group) {
+        if (given && !settings[name])
+          context.addIssue({ code: 'custom', path: [name], message: `is needed with ${given}` });
+      }
+    }
+  });
+
+export type PaidSettings = z.infer<typeof paidSettingsSchema>;
