@@ -23,3 +23,6 @@ export const RESULT_TONES: Record<CheckResult, Tone> = {
 };
 
 export const PRIORITY_TONES: Record<Priority, Tone> = { high: 'red', medium: 'amber', low: 'steel' };
+
+/** The results that an inspector can give. */
+export const GIVEN_RESULTS = ['good', 'watch', 'repair', 'notApplicable'] as const satisfies CheckResult[];

@@ -1,3 +1,32 @@
 import type { Messages } from './define';
 
-export const monthly = {} satisfies Messages;
+export const monthly = {
+  title: { ja: '月次PDF', en: 'Monthly PDF' },
+  period: { ja: '期間', en: 'Period' },
+  thisMonth: { ja: '今月', en: 'This month' },
+  lastMonth: { ja: '先月', en: 'Last month' },
+  from: { ja: '開始日', en: 'Start date' },
+  to: { ja: '終了日', en: 'End date' },
+  client: { ja: '取引先', en: 'Client' },
+  allClients: { ja: 'すべて', en: 'All clients' },
+  jobs: { ja: '案件 {{ticked}} / {{total}}', en: 'Jobs: {{ticked}} of {{total}}' },
+  tickAll: { ja: 'すべて選択', en: 'Select all' },
+  untickAll: { ja: 'すべて解除', en: 'Clear all' },
+  noJobs: { ja: 'この期間の案件はありません', en: 'No jobs in this period' },
+  noJobsHint: { ja: '期間や取引先を変えてお試しください。', en: 'Try other dates, or another client.' },
+  noneTicked: { ja: 'PDFに入れる案件を選んでください。', en: 'Tick the jobs to include.' },
+  create: { ja: 'PDFを作成', en: 'Create PDF' },
+  layingOut: { ja: 'ページを割り付け中', en: 'Laying out the pages' },
+  mixed: {
+    ja: '宛先の違う案件が含まれています：{{names}}。表紙に宛名は入りません。',
+    en: 'These jobs are for different recipients: {{names}}. The cover is left unaddressed.',
+  },
+  nameSeparator: { ja: '、', en: ', ' },
+  locked: {
+    title: { ja: 'ひと月分を1つのPDFに', en: 'A month’s jobs in one PDF' },
+    hint: {
+      ja: '期間と取引先を選ぶだけで、目次付きの月次報告ができます。Proの機能です。',
+      en: 'Pick the dates and a client, and get every report behind one index. It comes with Pro.',
+    },
+  },
+} satisfies Messages;

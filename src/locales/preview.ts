@@ -10,8 +10,10 @@ export const preview = {
     album: { ja: '写真帳', en: 'Photo album' },
   },
   page: { ja: '{{page}} / {{total}} ページ', en: 'Page {{page}} of {{total}}' },
+  enlarge: { ja: '{{page}}ページ目を拡大', en: 'Enlarge page {{page}}' },
   share: { ja: '送る', en: 'Share' },
   making: { ja: 'PDFを作成中', en: 'Making the PDF' },
+  percentMade: { ja: '作成中 {{percent}}%', en: 'Making… {{percent}}%' },
   size: { ja: 'ファイルサイズ', en: 'File size' },
   sizes: {
     standard: { ja: '標準', en: 'Standard' },
@@ -24,8 +26,8 @@ export const preview = {
     original: { ja: '拡大して見られますが、重くなります', en: 'Best for zooming in, and the largest' },
   },
   overMailTarget: {
-    ja: '写真が見える画質では3 MBに収まりません。リンクで送ることもできます。',
-    en: 'It can’t get under 3 MB and stay legible. You could send a link instead.',
+    ja: '写真が見える画質では3 MBに収まりません。分けて送るか、リンクをご利用ください。',
+    en: 'It can’t get under 3 MB and stay legible. Send fewer photos, or a link.',
   },
   sentQuestion: {
     title: { ja: '送信しましたか？', en: 'Did you send it?' },
@@ -34,6 +36,7 @@ export const preview = {
     no: { ja: 'まだ送っていない', en: 'Not yet' },
   },
   markedSent: { ja: '送付済みにしました', en: 'Marked as sent' },
+  sealTitle: { ja: '屋号と印影', en: 'Your seal' },
   gaps: {
     title: { ja: '送る前にご確認ください', en: 'Before you send' },
     afters: {

@@ -20,7 +20,7 @@ export const signature = {
     property: { ja: '物件', en: 'Property' },
     date: { ja: '作業日', en: 'Date' },
     photos: { ja: '写真', en: 'Photos' },
-    photoCount: { ja: '{{count}}枚', en: '{{count}}' },
+    photoCount: { ja: '{{label}} {{count}}枚', en: '{{label}} {{count}}' },
     checks: { ja: '点検', en: 'Checks' },
   },
   signerName: { ja: 'お名前', en: 'Signer name' },

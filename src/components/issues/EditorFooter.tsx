@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { useT } from '@/hooks/useT';
+import { Button } from '../common/Button';
+import { layout } from '../common/layout';
+import { DeleteButton } from './DeleteButton';
+
+interface EditorFooterProps {
+  subject: 'issues' | 'checks';
+  saving: boolean;
+  onSave(): unknown;
+  /** Left out for something that hasn't been saved yet. */
+  onDelete?: () => unknown;
+}
+
+export function EditorFooter({ subject, saving, onSave, onDelete }: EditorFooterProps) {
+  const t = useT();
+  return (
+    <View style={layout.row}>
+      {onDelete && <DeleteButton subject={subject} onDelete={onDelete} />}
+      <Button label={t('common.save')} busy={saving} style={layout.fill} onPress={onSave} />
+    </View>
+  );
+}

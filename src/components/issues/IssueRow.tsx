@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { PRIORITY_TONES } from '@/constants/findings';
+import { palette, space, TOUCH_SIZE } from '@/constants/theme';
+import type { IssueEntry } from '@/db/issues';
+import { useToggleIssue } from '@/hooks/useIssues';
+import { useLocale } from '@/hooks/useLocale';
+import { useT } from '@/hooks/useT';
+import { jobTitle } from '@/report/jobLabels';
+import { formatDate } from '@/utils/dates';
+import { tick } from '../common/haptics';
+import { Icon } from '../common/Icon';
+import { layout } from '../common/layout';
+import { Pill } from '../common/Pill';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { PhotoThumb } from '../photos/PhotoThumb';
+
+interface IssueRowProps {
+  entry: IssueEntry;
+  /** Names the property, for a list that spans jobs. */
+  showJob?: boolean;
+  onOpen(entry: IssueEntry): void;
+}
+
+export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
+  const t = useT();
+  const locale = useLocale();
+  const toggle = useToggleIssue();
+  const { issue, job, photo } = entry;
+  const resolved = issue.status === 'resolved';
+  const priority = t('issues.priorityTag', { priority: t(`issues.priorities.${issue.priority}`) });
+  return (
+    <View style={styles.row}>
+      <Tappable
+        role="checkbox"
+        aria-checked={resolved}
+        aria-label={t('issues.resolveToggle', { description: issue.description })}
+        style={styles.toggle}
+        onPress={() => {
+          tick();
+          void toggle(issue);
+        }}
+      >
+        <Icon
+          name={resolved ? 'checkbox' : 'square-outline'}
+          size={28}
+          color={resolved ? palette.greenInk : palette.muted}
+        />
+      </Tappable>
+      <Tappable style={styles.body} onPress={() => onOpen(entry)}>
+        <View style={styles.words}>
+          <Txt numberOfLines={3} color={resolved ? palette.muted : palette.ink}>
+            {issue.description}
+          </Txt>
+          {showJob && (
+            <Txt variant="label" color={palette.mutedInk} numberOfLines={1}>
+              {job.propertyName || jobTitle(job, locale)}
+            </Txt>
+          )}
+          <View style={layout.wrap}>
+            {resolved ? (
+              <Pill label={t('issues.statuses.resolved')} tone="green" />
+            ) : (
+              <Pill label={priority} tone={PRIORITY_TONES[issue.priority]} dot />
+            )}
+            <Txt variant="tag" color={palette.muted}>
+              {formatDate(issue.resolvedAt ?? issue.createdAt, locale)}
+            </Txt>
+          </View>
+        </View>
+        {photo && <PhotoThumb photo={photo} size={56} />}
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -6 },
+  toggle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, flexDirection: 'row', gap: space.sm, paddingTop: 12, paddingLeft: space.xs },
+  words: { flex: 1, gap: space.xs },
+});

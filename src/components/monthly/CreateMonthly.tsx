@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import type { MonthlyFilter } from '@/hooks/useMonthlySelection';
+import { useT } from '@/hooks/useT';
+import { useTask } from '@/hooks/useTask';
+import { jobCountProblem, mixedRecipients } from '@/services/documents/monthlyRules';
+import { planMonthlyDocument } from '@/services/documents/planMonthlyDocument';
+import type { DocumentPlan } from '@/types/document';
+import type { Job } from '@/types/job';
+import { describeError } from '@/utils/errors';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
+import { Sheet } from '../common/Sheet';
+import { PageList } from '../preview/PageList';
+import { SendBar } from '../preview/SendBar';
+
+interface Planned {
+  plan: DocumentPlan;
+  jobIds: string[];
+  recipients: string[];
+}
+
+/** The button that combines the ticked jobs, and the sheet in which the result is read and shared. */
+export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyFilter; jobs: Job[] }) {
+  const t = useT();
+  const [planned, setPlanned] = useState<Planned>();
+  const planning = useTask(async (services, task): Promise<Planned> => {
+    const jobIds = jobs.map(({ id }) => id);
+    const plan = await planMonthlyDocument(services, { from, to, jobIds }, task);
+    return { plan, jobIds, recipients: await mixedRecipients(services, jobs) };
+  });
+  const problem = jobCountProblem(jobs.length);
+  const close = () => setPlanned(undefined);
+
+  if (planning.busy) {
+    return (
+      <ProgressBar label={t('monthly.layingOut')} fraction={planning.fraction} onCancel={planning.cancel} />
+    );
+  }
+  return (
+    <>
+      {!!planning.error && <Notice tone="red" message={planning.error} />}
+      {problem && (
+        <Notice
+          tone="amber"
+          message={jobs.length === 0 ? t('monthly.noneTicked') : describeError(t, problem)}
+        />
+      )}
+      <Button
+        label={t('monthly.create')}
+        icon="documents-outline"
+        disabled={!!problem}
+        onPress={() => planning.run().then((result) => result && setPlanned(result))}
+      />
+      {planned && (
+        <Sheet
+          scroll={false}
+          title={t('preview.title')}
+          onClose={close}
+          footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} />}
+        >
+          <PageList plan={planned.plan}>
+            {planned.recipients.length > 0 && (
+              <Notice
+                tone="amber"
+                message={t('monthly.mixed', { names: planned.recipients.join(t('monthly.nameSeparator')) })}
+              />
+            )}
+          </PageList>
+        </Sheet>
+      )}
+    </>
+  );
+}

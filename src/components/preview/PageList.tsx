@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { palette, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import type { DocumentPlan } from '@/types/document';
+import { Icon } from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { EnlargedPage } from './EnlargedPage';
+import { PreviewPage } from './PreviewPage';
+
+/** Only the pages near the screen are drawn, since each is a web view with its photos inlined. */
+export function PageList({ plan, children }: { plan: DocumentPlan; children?: ReactNode }) {
+  const t = useT();
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+  return (
+    <>
+      <FlatList
+        data={plan.pages}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+        renderItem={({ index }) => (
+          <Tappable aria-label={t('preview.enlarge', { page: index + 1 })} onPress={() => setEnlarged(index)}>
+            <PreviewPage plan={plan} index={index} />
+            <View style={styles.caption}>
+              <Icon name="search" size={14} color={palette.muted} />
+              <Txt variant="tag" color={palette.muted}>
+                {t('preview.page', { page: index + 1, total: plan.pageCount })}
+              </Txt>
+            </View>
+          </Tappable>
+        )}
+      />
+      {enlarged !== null && <EnlargedPage plan={plan} index={enlarged} onClose={() => setEnlarged(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: 12, gap: 12 },
+  header: { gap: 12 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { PDF_MIME_TYPE } from '@/constants/documents';
+import { useServices } from '@/contexts/ServicesContext';
+import { printDocument } from '@/services/documents/printDocument';
+import type { DocumentPlan } from '@/types/document';
+import type { PdfSize } from '@/types/preferences';
+import { useSendReport } from './useSendReport';
+import { useTask } from './useTask';
+
+type Printed = Awaited<ReturnType<typeof printDocument>> & { plan: DocumentPlan; size: PdfSize };
+
+/** Prints while the user reads the preview, so that the file's size is known before it is sent. */
+export function usePrintedPdf(plan: DocumentPlan, size: PdfSize | undefined, jobIds: string[]) {
+  const { files } = useServices();
+  const send = useSendReport();
+  const [printed, setPrinted] = useState<Printed>();
+  const sharedPath = useRef<string>(null);
+  const task = useTask(
+    async (services, options): Promise<Printed | undefined> =>
+      size && { ...(await printDocument(services, plan, size, options)), plan, size },
+  );
+
+  const print = () => task.run().then((result) => result && setPrinted(result));
+  const onNewDocument = useEffectEvent(print);
+  useEffect(() => void onNewDocument(), [plan, size]);
+
+  // Another app may read a shared file long after, so only unshared ones go. Start-up clears the rest.
+  useEffect(() => {
+    const path = printed?.path;
+    return () => {
+      if (path && path !== sharedPath.current) files.cache.remove(path).catch(() => undefined);
+    };
+  }, [files, printed]);
+
+  const file = printed?.plan === plan && printed.size === size && !task.busy ? printed : undefined;
+  async function share() {
+    if (!file) return;
+    sharedPath.current = file.path;
+    await send({ path: file.path, mimeType: PDF_MIME_TYPE, jobIds });
+  }
+  return { file, share, retry: print, fraction: task.fraction, error: task.error };
+}
