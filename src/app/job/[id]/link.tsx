@@ -1,0 +1,48 @@
+import { Button } from '@/components/common/Button';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { Loaded } from '@/components/common/Loaded';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Screen } from '@/components/common/Screen';
+import { LinkList } from '@/components/links/LinkList';
+import { useJob, useJobId } from '@/hooks/useJob';
+import { useLinks, useNewLink } from '@/hooks/useLinks';
+import { useOnline } from '@/hooks/useOnline';
+import { useT } from '@/hooks/useT';
+
+export default function ShareLinkScreen() {
+  const t = useT();
+  const jobId = useJobId();
+  const online = useOnline();
+  const job = useJob(jobId);
+  const links = useLinks(jobId);
+  const newLink = useNewLink(jobId);
+  const hasCurrentLink = links.data?.some((link) => !link.outdated && !link.revokePending);
+
+  const footer = newLink.busy ? (
+    <ProgressBar label={newLink.step} fraction={newLink.fraction} onCancel={newLink.cancel} />
+  ) : (
+    <>
+      {!!newLink.error && <Notice tone="red" message={newLink.error} />}
+      <Button
+        label={t(links.data?.length ? 'links.createAnother' : 'links.create')}
+        icon="cloud-upload-outline"
+        variant={hasCurrentLink ? 'neutral' : 'solid'}
+        disabled={!online || !links.data}
+        onPress={newLink.create}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('links.title')} subtitle={job.data?.propertyName} footer={footer}>
+      {!online && <Notice tone="amber" icon="cloud-offline" message={t('links.errors.offline')} />}
+      {newLink.photosLeftOut > 0 && (
+        <Notice tone="amber" message={t('links.photosLeftOut', { count: newLink.photosLeftOut })} />
+      )}
+      <Loaded query={links} skeleton={<CardSkeleton count={1} />}>
+        {(live) => <LinkList links={live} />}
+      </Loaded>
+    </Screen>
+  );
+}
