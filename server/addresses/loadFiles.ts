@@ -16,7 +16,7 @@ async function loadFile(tx: Tx, path: string, encoding: string) {
     const { code, message } = rootCause(error);
     const wrongEncoding = `it is not ${encoding} text. Name its encoding, such as --encoding shift_jis.`;
     const reason = code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? wrongEncoding : message;
-    throw new Error(`${path}: ${reason}\nNothing was loaded.`);
+    throw new Error(`Nothing was loaded.\n${path}: ${reason}`);
   }
 }
 

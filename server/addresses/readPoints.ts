@@ -24,7 +24,7 @@ function readCells(
     yield decoder.decode();
   }
   const parser = parse({
-    delimiter: [',', '\t', ';'],
+    delimiter: [',', '\t'],
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     trim: true,
@@ -46,8 +46,12 @@ function toPoint(row: Row, line: number): AddressPoint {
   const lng = degrees(row, '経度', line);
   if (!row('都道府県名') || !row('市区町村名'))
     throw new Error(`line ${line}: 都道府県名 or 市区町村名 is empty.`);
-  const parts = NAME_COLUMNS.map(row).filter((part) => !NO_TOWN.test(part));
-  return { address: parts.join(''), lat, lng };
+  const address = NAME_COLUMNS.map(row)
+    .filter((part) => !NO_TOWN.test(part))
+    .join('');
+  if (/\p{Cc}/u.test(address))
+    throw new Error(`line ${line}: ${JSON.stringify(address)} holds a control character.`);
+  return { address, lat, lng };
 }
 
 /** Streams the points of a 位置参照情報 or Geolonia file. Both have rows without a position, which are skipped. */
@@ -70,5 +74,7 @@ export async function* readPoints(path: string, encoding: string, onSkip: (line:
     else onSkip(info.lines);
   }
   if (!header)
-    throw new Error(`no line names the columns ${NEEDED_COLUMNS.join(', ')}. Is --encoding right?`);
+    throw new Error(
+      `no line names the columns ${NEEDED_COLUMNS.join(', ')}. Is it comma-separated, and is --encoding right?`,
+    );
 }

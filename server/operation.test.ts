@@ -1,0 +1,132 @@
+import { readdir } from 'node:fs/promises';
+import { sql } from 'drizzle-orm';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { newCaller } from '../dev/server/caller';
+import { outlinePdf, sampleShare, type SampleShare } from '../dev/server/sampleShare';
+import { buildServer, startBuiltServer } from '../dev/server/serverProcess';
+import { openDatabase } from './db/connect';
+import journal from './migrations/meta/_journal.json';
+import { readSettings, settingsSchema, type Environment } from './settings';
+import { databaseProxy } from './test/databaseProxy';
+import { outcome, serverForThisTest } from './test/listening';
+import { testStorage } from './test/server';
+import { beginUpload } from './test/slowUpload';
+
+const PDF = outlinePdf(20_000);
+let sample: SampleShare;
+
+beforeAll(async () => {
+  buildServer();
+  sample = await sampleShare({ contents: { 'report.pdf': PDF } });
+});
+
+async function storageForThisTest() {
+  const storage = await testStorage();
+  onTestFinished(storage.remove);
+  return storage.env;
+}
+
+async function runBuild(env: Environment) {
+  const server = await startBuiltServer(env);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  return server;
+}
+
+test('every missing or wrong setting is named, and no value is quoted', () => {
+  const read = () =>
+    readSettings(settingsSchema, { DATABASE_URL: 'mysql://me:hunter2@db', PORT: 'x', OPERATOR_NAME: ' ' });
+  for (const fault of [
+    'DATABASE_URL: must start',
+    'PUBLIC_URL is missing',
+    'OPERATOR_NAME is missing',
+    'PORT: ',
+  ]) {
+    expect(read).toThrow(fault);
+  }
+  expect(read).not.toThrow('hunter2');
+});
+
+test('the build refuses to start on half of the S3 settings', async () => {
+  const start = startBuiltServer({ DATABASE_URL: 'postgres://localhost/unused', S3_BUCKET: 'shares' });
+  await expect(start).rejects.toThrow(/code 1[^]*S3_ACCESS_KEY_ID is missing/);
+});
+
+test('instances that start at once apply each migration once', async () => {
+  const { DATABASE_URL } = await storageForThisTest();
+  const instances = await Promise.all([1, 2, 3].map(() => openDatabase(DATABASE_URL)));
+  const { rowCount } = await instances[0]!.db.execute(sql`select from drizzle.__drizzle_migrations`);
+  await Promise.all(instances.map(({ close }) => close()));
+  expect(rowCount).toBe(journal.entries.length);
+});
+
+test('killed mid-upload it keeps no half file, and stopped mid-upload it finishes first', async () => {
+  const storage = await storageForThisTest();
+  const env = { ...storage, TMPDIR: storage.STORAGE_FOLDER };
+  const killed = await runBuild(env);
+  const phone = await newCaller(killed.url);
+  const share = await phone.begin(sample);
+  const beginPdf = () =>
+    beginUpload(`${killed.url}/v1/shares/${share.id}/files/report.pdf`, phone.authorization, PDF);
+
+  const lost = await beginPdf();
+  await killed.stop('SIGKILL');
+  expect(await lost.status).toBe('cut off');
+  expect(await readdir(storage.STORAGE_FOLDER)).toEqual([]);
+
+  const stopped = await runBuild({ ...env, PORT: killed.PORT });
+  for (const { name } of sample.files.slice(1)) await phone.upload(share.id, name, sample.contents[name]);
+  expect(await outcome(fetch(share.url))).toBe('410');
+  const last = await beginPdf();
+  const exitCode = stopped.stop('SIGTERM');
+  await expect.poll(stopped.output, { timeout: 30_000 }).toContain('shutting down');
+  expect(await last.finish()).toBe(204);
+  expect(await exitCode).toBe(0);
+
+  const { url } = await serverForThisTest(storage);
+  const pdf = await fetch(`${url}/s/${share.token}/report.pdf`);
+  expect(Buffer.from(await pdf.arrayBuffer()).equals(PDF)).toBe(true);
+});
+
+test('the log holds no token, link or report text, even when a query fails', async () => {
+  const env = await storageForThisTest();
+  const server = await runBuild(env);
+  const phone = await newCaller(server.url);
+  const share = await phone.publish(sample);
+  for (const part of ['', '/report.pdf', '/nothing/here', '/%zz']) await outcome(fetch(share.url + part));
+  await outcome(fetch(share.url, { method: 'POST' }));
+  await outcome(
+    phone.call('POST', '/v1/shares', `{${sample.report.text}`, { 'content-type': 'application/json' }),
+  );
+  const { db, close } = await openDatabase(env.DATABASE_URL);
+  await db.execute(sql`alter table shares add check (false) not valid`).finally(close);
+  expect(await outcome(phone.create(sample))).toBe('500 internal');
+  await server.stop();
+
+  expect(server.output()).toContain('"route":"/s/:token"');
+  expect(server.output()).toContain('request failed');
+  for (const secret of [share.token, share.revokeKey, phone.token, '排水管']) {
+    expect(server.output()).not.toContain(secret);
+  }
+});
+
+test('without PostgreSQL it answers 503, and it recovers by itself', async () => {
+  const proxy = await databaseProxy((await storageForThisTest()).DATABASE_URL);
+  onTestFinished(proxy.close);
+  const { url, phone } = await serverForThisTest({ DATABASE_URL: proxy.url, DATABASE_CONNECTIONS: '2' });
+  const share = await phone.publish(sample);
+
+  proxy.cut();
+  expect(await outcome(fetch(`${url}/health`))).toBe('503 unavailable');
+  expect(await outcome(phone.remove(share.id))).toBe('503 unavailable');
+  expect(await outcome(fetch(share.url))).toBe('503');
+  proxy.restore();
+
+  // More often than there are connections, so that the pool would run dry if one were not given back.
+  proxy.cutAt('begin');
+  for (let round = 0; round < 3; round++) expect(await outcome(phone.create(sample))).toBe('503 unavailable');
+  proxy.restore();
+
+  expect(await outcome(fetch(`${url}/health`))).toBe('200');
+  expect(await outcome(fetch(share.url))).toBe('200');
+  expect(await outcome(phone.remove(share.id))).toBe('204');
+});
