@@ -34,6 +34,7 @@ export function fakeIap(store: StoreName, { apple, play }: { apple: AppleSigner;
       purchaseToken: sale.token,
       transactionDate: sale.order,
       purchaseState: sale.pending ? 'pending' : 'purchased',
+      ...(store === 'apple' && { revocationDateIOS: sale.gone ? Date.now() : null }),
       ...(store === 'google' && { isAcknowledgedAndroid: sale.finished }),
     }) as Purchase;
   const list = (only: StoreName, listed: (sale: Sale) => boolean) => async () => {

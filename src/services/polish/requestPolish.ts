@@ -90,11 +90,11 @@ export function collectLostPolishes(services: Services): Promise<void> {
   const { credits, database } = services;
   return polishQueue(services)(async () => {
     for (const { key: jobId, payload: polish } of await database.read(polishes.list)) {
-      if (!(await database.read((db) => selectJob(db, jobId)))) {
-        await discardPolish(services, jobId);
-      } else if (!polish.result && (await credits.polishStatus(polish.requestKey)) === 'paid') {
-        await send(services, jobId, polish);
-      }
+      const job = await database.read((db) => selectJob(db, jobId));
+      if (job && polish.result) continue;
+      const status = job && (await credits.polishStatus(polish.requestKey));
+      if (status === 'paid') await send(services, jobId, polish);
+      else if (status !== 'running') await discardPolish(services, jobId);
     }
   });
 }

@@ -1,6 +1,6 @@
 import { PRODUCT_IDS, productOfSku, type ProductId } from '@tsuzuri/contract';
 import pLimit from 'p-limit';
-import { AppError } from '@/utils/errors';
+import { AppError, isAppError } from '@/utils/errors';
 import type { Billing, Credits, PurchaseOutcome, StoreFront, StorePurchase } from '../ports/paid';
 
 const OUTCOMES = { credited: 'purchased', pending: 'pending', refunded: 'refused' } as const;
@@ -63,6 +63,7 @@ export function createBilling(store: StoreFront, credits: Credits): Billing {
     try {
       return OUTCOMES[await deliver(sale)];
     } catch (cause) {
+      if (isAppError(cause, 'store.errors.notVerified')) throw cause;
       throw new AppError('store.errors.notCreditedYet', {}, { cause });
     }
   }
