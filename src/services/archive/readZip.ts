@@ -73,7 +73,8 @@ async function readDirectory(file: FileReader) {
   for (let at = 0; entries.size < count;) {
     if (!hasRecord(view, at, CENTRAL)) throw new ArchiveError('cut');
     const nameEnd = at + CENTRAL.length + view.getUint16(at + 28, true);
-    const name = strFromU8(bytes.subarray(at + CENTRAL.length, nameEnd));
+    // A Mac writes ガ as カ and a separate mark.
+    const name = strFromU8(bytes.subarray(at + CENTRAL.length, nameEnd)).normalize();
     if (leavesFolder(name)) throw new ArchiveError('unsafePath', name);
     if (entries.has(name)) throw new ArchiveError('altered', name);
     entries.set(name, {
@@ -124,7 +125,7 @@ export async function readZip(file: FileReader): Promise<ZipArchive> {
   return {
     names: [...entries.keys()],
     async read(name) {
-      const entry = entries.get(name);
+      const entry = entries.get(name.normalize());
       if (!entry) throw new ArchiveError('altered', name);
       return readEntry(file, entry);
     },

@@ -17,3 +17,5 @@ export async function compareJob(db: Db, saved: JobFile) {
     signatures: await compareRows(db, 'signatures', asRows(saved.signature), asRows(held?.signature)),
   };
 }
+
+export type JobComparison = Awaited<ReturnType<typeof compareJob>>;

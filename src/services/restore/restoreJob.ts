@@ -1,84 +1,91 @@
 import type { Db } from '@/db/database';
 import { recordDeletions } from '@/db/deletions';
 import { forgetDeletions, putRows } from '@/db/restore';
+import type { Photo } from '@/types/photo';
 import type { JobFile } from '../backup/format';
 import { toJobRow } from '../jobs/jobRow';
 import { resortPhotos } from '../jobs/resortPhotos';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
-import { compareJob } from './compareJob';
+import { compareJob, type JobComparison } from './compareJob';
 import { idsOf, rowsToTake } from './mergeRows';
 import { placeFiles, type Restoring } from './placeFiles';
 
-interface Finding {
-  id: string;
-  photoId: string | null;
+const pathsOf = (photos: Photo[]) => photos.map(({ filePath }) => filePath);
+
+/** The phone's rows that lost their link to a photo, with the link again now that the photo is back. */
+function relink<Column extends string, Row extends { id: string } & Record<Column, string | null>>(
+  column: Column,
+  { held, saved }: { held: Row[]; saved: Row[] },
+  addedPhotoIds: Set<string | null>,
+): Row[] {
+  const savedLinks = new Map(saved.map((row) => [row.id, row[column]]));
+  return held
+    .filter((row) => row[column] === null)
+    .map((row) => ({ ...row, [column]: savedLinks.get(row.id) ?? null }))
+    .filter((row) => addedPhotoIds.has(row[column]));
 }
 
-/** A finding points only to a photo that is on the phone, and finds its photo again when that comes back. */
-function withPhotoLinks<Row extends Finding>(
-  rows: { taken: Row[]; held: Row[]; saved: Row[] },
-  photos: { held: Set<string | null>; added: Set<string | null> },
-): Row[] {
-  const savedLinks = new Map(rows.saved.map(({ id, photoId }) => [id, photoId]));
-  const takenIds = new Set(idsOf(rows.taken));
-  const relinked = rows.held
-    .filter(({ id, photoId }) => photoId === null && !takenIds.has(id))
-    .map((row) => ({ ...row, photoId: savedLinks.get(row.id) ?? null }))
-    .filter(({ photoId }) => photos.added.has(photoId));
-  const isHere = ({ photoId }: Row) => photos.held.has(photoId) || photos.added.has(photoId);
-  return [...rows.taken.map((row) => (isHere(row) ? row : { ...row, photoId: null })), ...relinked];
+async function putPhotosAndFindings(
+  db: Db,
+  saved: JobFile,
+  compared: JobComparison,
+  bringBackDeleted: boolean,
+) {
+  const held = compared.held ?? { photos: [], checks: [], issues: [] };
+  const photos = rowsToTake(compared.photos, bringBackDeleted);
+  const heldIds = new Set<string | null>(idsOf(held.photos));
+  const addedIds = new Set<string | null>(idsOf(photos).filter((id) => !heldIds.has(id)));
+  await putRows(db, 'photos', relink('beforePhotoId', { held: held.photos, saved: saved.photos }, addedIds));
+  await putRows(db, 'photos', photos);
+
+  for (const table of ['checks', 'issues'] as const) {
+    type Finding = JobFile[typeof table][number];
+    // Its photo may have stayed deleted, or be in another part.
+    const taken = rowsToTake<Finding>(compared[table], bringBackDeleted).map((row) =>
+      heldIds.has(row.photoId) || addedIds.has(row.photoId) ? row : { ...row, photoId: null },
+    );
+    await putRows(
+      db,
+      table,
+      relink<'photoId', Finding>('photoId', { held: held[table], saved: saved[table] }, addedIds),
+    );
+    await putRows(db, table, taken);
+  }
 }
 
 /** Call it in a transaction, so that a job arrives whole or not at all. Its files go in place first. */
 export async function restoreJob(restoring: Restoring, db: Db, saved: JobFile) {
   const { services, bringBackDeleted } = restoring;
-  const { held, ...compared } = await compareJob(db, saved);
+  const compared = await compareJob(db, saved);
+  const { held } = compared;
   const [takenJob] = rowsToTake(compared.jobs, bringBackDeleted);
   const job = takenJob ?? held?.job;
   if (!job) return;
 
   const heldPhotos = held?.photos ?? [];
-  const photos = rowsToTake(compared.photos, bringBackDeleted);
   const signatures = rowsToTake(compared.signatures, bringBackDeleted);
-  const signature = signatures[0] ?? held?.signature;
+  const signaturePath = (signatures[0] ?? held?.signature)?.imagePath;
   const paths = new Set([
-    signature?.imagePath,
-    ...[...heldPhotos, ...photos].map(({ filePath }) => filePath),
+    signaturePath,
+    ...pathsOf([...heldPhotos, ...rowsToTake(compared.photos, bringBackDeleted)]),
   ]);
-  await placeFiles(
-    restoring,
-    saved.files.filter(({ path }) => paths.has(path)),
-    (await findUnreadablePhotos(services, heldPhotos)).map(({ filePath }) => filePath),
-  );
+  const files = saved.files.filter(({ path }) => paths.has(path));
+  await placeFiles(restoring, files, pathsOf(await findUnreadablePhotos(services, heldPhotos)));
 
   if (takenJob) await putRows(db, 'jobs', [toJobRow(takenJob)]);
-  await putRows(db, 'photos', photos);
+  await putPhotosAndFindings(db, saved, compared, bringBackDeleted);
   await putRows(db, 'signatures', signatures);
-  const heldIds = new Set(idsOf(heldPhotos));
-  const photoIds = { held: heldIds, added: new Set(idsOf(photos).filter((id) => !heldIds.has(id))) };
-  for (const table of ['checks', 'issues'] as const) {
-    type Row = JobFile[typeof table][number];
-    const taken = rowsToTake<Row>(compared[table], bringBackDeleted);
-    await putRows(
-      db,
-      table,
-      withPhotoLinks<Row>({ taken, held: held?.[table] ?? [], saved: saved[table] }, photoIds),
-    );
-  }
-
   if (bringBackDeleted) {
     for (const table of ['jobs', 'photos', 'checks', 'issues', 'signatures'] as const) {
       await forgetDeletions(db, table, idsOf(compared[table].deleted));
     }
   }
+  if (!held) return;
+
   // The two sides may have had different templates, and every photo needs one of the sections that won.
-  if (held) await resortPhotos(db, takenJob ? held.job : saved.job, job.sections, services.now());
-  if (held?.signature && held.signature.imagePath !== signature?.imagePath) {
-    await recordDeletions(
-      db,
-      'signatures',
-      [{ id: job.id, filePath: held.signature.imagePath }],
-      services.now(),
-    );
+  await resortPhotos(db, takenJob ? held.job : saved.job, job.sections, services.now());
+  const filePath = held.signature?.imagePath;
+  if (filePath && filePath !== signaturePath) {
+    await recordDeletions(db, 'signatures', [{ id: job.id, filePath }], services.now());
   }
 }
