@@ -1,16 +1,17 @@
 import { sectionLabel } from '@/report/jobLabels';
-import { photosBySection, type Sectioned } from '@/report/photoSections';
+import { photosBySection } from '@/report/photoSections';
 import type { Photo } from '@/types/photo';
+import type { JobPhotos } from './useJobPhotos';
 import { useLocale } from './useLocale';
 import { useT } from './useT';
 
 /** Names photos for a screen reader, as in "Before, photo 2, Bathroom, Mould on the grout". */
-export function usePhotoNames({ sections }: Sectioned, photos: Photo[]) {
+export function usePhotoNames(job: JobPhotos) {
   const t = useT();
   const { language } = useLocale();
   const places = new Map(
-    photosBySection({ sections }, photos).flatMap(({ section, photos: members }) =>
-      members.map(({ id }, index) => [id, { section: sectionLabel(section, language), number: index + 1 }]),
+    photosBySection(job, job.photos).flatMap(({ section, photos }) =>
+      photos.map(({ id }, index) => [id, { section: sectionLabel(section, language), number: index + 1 }]),
     ),
   );
   return (photo: Photo) =>

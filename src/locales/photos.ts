@@ -1,7 +1,6 @@
 import type { Messages } from './define';
 
 export const photos = {
-  title: { ja: '写真', en: 'Photos' },
   name: { ja: '{{section}} {{number}}枚目', en: '{{section}}, photo {{number}}' },
   count: { ja: '{{count}}枚', en: '{{count}} photos', one: '1 photo' },
   leftOut: { ja: '載せない', en: 'Left out' },
@@ -11,9 +10,9 @@ export const photos = {
   section: { ja: '区分', en: 'Section' },
   rotate: { ja: '回転', en: 'Rotate' },
   list: {
-    select: { ja: '選択', en: 'Select' },
-    captions: { ja: '説明入力', en: 'Captions' },
-    shoot: { ja: '撮影', en: 'Take photos' },
+    select: { ja: '写真を整理', en: 'Organise' },
+    captions: { ja: '説明を入力', en: 'Captions' },
+    none: { ja: '写真はまだありません', en: 'No photos yet' },
     shootFor: { ja: '{{section}}を撮影', en: 'Take photos for {{section}}' },
     importTo: { ja: '{{section}}に写真を取り込む', en: 'Import pictures to {{section}}' },
     matchAfters: {
@@ -24,7 +23,7 @@ export const photos = {
     pairNumber: { ja: 'ペア{{number}}', en: 'Pair {{number}}' },
   },
   importing: {
-    progress: { ja: '写真を取り込んでいます', en: 'Importing pictures' },
+    progress: { ja: '取り込み中 {{number}} / {{total}}', en: 'Importing {{number}} of {{total}}' },
     done: { ja: '{{count}}枚取り込みました', en: '{{count}} pictures imported', one: '1 picture imported' },
     refused: {
       ja: '写真として読み込めませんでした：{{names}}',
@@ -33,17 +32,23 @@ export const photos = {
     },
   },
   selecting: {
-    title: { ja: '写真を選択', en: 'Select photos' },
+    title: { ja: '写真を整理', en: 'Organise photos' },
+    hint: { ja: '写真をタップして選びます', en: 'Tap photos to select them' },
+    captionTitle: { ja: '{{count}}枚に説明を付ける', en: 'Caption {{count}} photos', one: 'Caption 1 photo' },
+    replacesCaptions: {
+      ja: '選んだ写真の今の説明は、すべて置き換わります。',
+      en: 'This replaces the captions that these photos have now.',
+    },
     count: { ja: '{{count}}枚を選択中', en: '{{count}} selected' },
     all: { ja: 'すべて選択', en: 'Select all' },
     none: { ja: '選択を解除', en: 'Clear' },
     allIn: { ja: '{{section}}をすべて選択', en: 'Select all in {{section}}' },
     noneIn: { ja: '{{section}}の選択を解除', en: 'Clear {{section}}' },
-    move: { ja: '区分を移動', en: 'Move' },
+    move: { ja: '移動', en: 'Move' },
     moveTitle: { ja: '移動先の区分', en: 'Move to section' },
     earlier: { ja: '前へ', en: 'Earlier' },
     later: { ja: '後ろへ', en: 'Later' },
-    pair: { ja: 'ペアにする', en: 'Pair' },
+    pair: { ja: 'ペア', en: 'Pair' },
     leaveOut: { ja: '載せない', en: 'Leave out' },
     include: { ja: '載せる', en: 'Include' },
   },
@@ -53,10 +58,14 @@ export const photos = {
     example: { ja: '例：2階 洋室', en: 'e.g. Upstairs bedroom' },
     use: { ja: '決定', en: 'Use' },
   },
-  captioning: {
-    title: { ja: '説明を続けて入力', en: 'Captions' },
-    previous: { ja: '前の写真', en: 'Previous' },
-    next: { ja: '次の写真', en: 'Next' },
+  nextCaption: { ja: '次へ', en: 'Next' },
+  nothing: {
+    title: { ja: '写真がありません', en: 'No photo to show' },
+    hint: {
+      ja: '案件の画面から撮影や取り込みができます。',
+      en: 'Take or import photos from the job’s screen.',
+    },
+    leave: { ja: '案件に戻る', en: 'Return to the job' },
   },
   detail: {
     title: { ja: '写真', en: 'Photo' },
@@ -66,8 +75,10 @@ export const photos = {
     noTime: { ja: '撮影日時なし', en: 'No capture time' },
     leaveOut: { ja: '報告書に載せない', en: 'Leave out of the report' },
     leaveOutDetail: { ja: '写真は端末に残ります。', en: 'The photo stays on this phone.' },
-    pairedBefore: { ja: 'ペアにする作業前の写真', en: 'Its before photo' },
-    pairedAfter: { ja: 'ペアにする作業後の写真', en: 'Its after photo' },
+    partner: {
+      before: { ja: 'ペアにする作業前の写真', en: 'Its before photo' },
+      after: { ja: 'ペアにする作業後の写真', en: 'Its after photo' },
+    },
     pairHint: { ja: 'ペアは報告書で左右に並びます。', en: 'A pair prints side by side.' },
     noPair: { ja: 'ペアなし', en: 'No pair' },
   },

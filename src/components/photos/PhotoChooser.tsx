@@ -1,4 +1,3 @@
-import { useJob } from '@/hooks/useJob';
 import { useJobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { inSectionOrder } from '@/report/photoSections';
@@ -14,17 +13,16 @@ interface PhotoChooserProps {
 /** A labelled field that links one of a job's photos. */
 export function PhotoChooser({ jobId, ...choice }: PhotoChooserProps) {
   const t = useT();
-  const { data: job } = useJob(jobId);
-  const { data: photos } = useJobPhotos(jobId);
+  const { data: job } = useJobPhotos(jobId);
   const label = t('photos.chooser.label');
   return (
-    <Labelled label={label} hint={photos?.length === 0 ? t('photos.chooser.empty') : undefined}>
-      {job && !!photos?.length && (
+    <Labelled label={label} hint={job?.photos.length === 0 ? t('photos.chooser.empty') : undefined}>
+      {!!job?.photos.length && (
         <PhotoStrip
           label={label}
           noneLabel={t('photos.chooser.none')}
           job={job}
-          photos={inSectionOrder(job, photos)}
+          photos={inSectionOrder(job, job.photos)}
           {...choice}
         />
       )}

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
+import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoNames } from '@/hooks/usePhotoNames';
-import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import { tick } from '../common/haptics';
 import { Tappable } from '../common/Tappable';
@@ -16,8 +16,8 @@ const SIZE = 76;
 interface PhotoStripProps {
   label: string;
   noneLabel: string;
-  job: Job;
-  /** Whole sections of the job, since a photo is named by its place in its section. */
+  job: JobPhotos;
+  /** Those of the job's photos that are on offer. */
   photos: Photo[];
   value: string | null;
   onChange(photoId: string | null): unknown;
@@ -25,7 +25,7 @@ interface PhotoStripProps {
 
 /** A row of thumbnails from which one, or none, is chosen. */
 export function PhotoStrip({ label, noneLabel, job, photos, value, onChange }: PhotoStripProps) {
-  const nameOf = usePhotoNames(job, photos);
+  const nameOf = usePhotoNames(job);
   const [firstShown] = useState(() => photos.findIndex(({ id }) => id === value));
 
   function renderChoice({ item: { photo } }: { item: { photo: Photo | null } }) {

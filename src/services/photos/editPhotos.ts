@@ -34,3 +34,5 @@ export const rotatePhoto = ({ database, now }: Services, id: string) =>
     const photo = await selectPhoto(db, id);
     if (photo) await updatePhotoRows(db, [id], { rotation: quarterTurn(photo.rotation) }, now());
   });
+
+export const withPhrase = (caption: string, phrase: string) => `${caption.trim()} ${phrase}`.trim();

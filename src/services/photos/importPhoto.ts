@@ -2,6 +2,7 @@ import { selectPhoto } from '@/db/photos';
 import type { Photo } from '@/types/photo';
 import { AppError } from '@/utils/errors';
 import type { Services } from '../services';
+import { readCaptureTime } from './captureTime';
 import { deliver, receive, withdraw, type NewPicture } from './inbox';
 
 async function giveUp(services: Services, id: string) {
@@ -10,7 +11,9 @@ async function giveUp(services: Services, id: string) {
 
 /** Adds a picture to a job, taking over its temporary file. A failure leaves nothing: the original is elsewhere. */
 export async function importPhoto(services: Services, picture: NewPicture): Promise<Photo> {
-  const arrival = await receive(services, picture);
+  const takenAt =
+    picture.takenAt === undefined ? await readCaptureTime(services, picture.uri) : picture.takenAt;
+  const arrival = await receive(services, { ...picture, takenAt });
   const photo = await deliver(services, arrival).catch(async (error: unknown) => {
     // Should this fail too, start-up finishes the import.
     await giveUp(services, arrival.id).catch(() => undefined);

@@ -18,7 +18,23 @@ const inboxOf = perApp(() => ({
   /** One at a time, which keeps the order of shooting and holds one full-size picture in memory. */
   inTurn: pLimit(1),
   arriving: new Set<string>(),
+  storing: new Set<Promise<unknown>>(),
 }));
+
+/** Counts the work among what `whenShotsStored` waits for. */
+export function whileStoring<Result>(services: Services, work: Promise<Result>): Promise<Result> {
+  const { storing } = inboxOf(services);
+  const forget = () => storing.delete(work);
+  storing.add(work);
+  work.then(forget, forget);
+  return work;
+}
+
+/** Await it before reading a job for a recipient, or a shot taken a moment ago would be missing. */
+export async function whenShotsStored(services: Services) {
+  const { storing } = inboxOf(services);
+  while (storing.size > 0) await Promise.allSettled([...storing]);
+}
 
 /** Runs work once the pictures that are now waiting have been stored. */
 export const afterInbox = (services: Services, work: () => Promise<void>) => inboxOf(services).inTurn(work);
@@ -73,8 +89,7 @@ async function readNotes({ files }: Services): Promise<Arrival[]> {
     .sort((a, b) => a.receivedAt - b.receivedAt);
 }
 
-/** Stores whatever a stop or a full disk left waiting, and returns how many pictures must wait on. */
-export async function finishInbox(services: Services): Promise<number> {
+async function storeWaiting(services: Services): Promise<number> {
   let waiting = 0;
   for (const arrival of await readNotes(services)) {
     if (inboxOf(services).arriving.has(arrival.id)) continue;
@@ -84,6 +99,12 @@ export async function finishInbox(services: Services): Promise<number> {
       await clear(services, arrival.id).catch(leaveToStartUp);
     }
   }
+  return waiting;
+}
+
+/** Stores whatever a stop or a full disk left waiting, and returns how many pictures must wait on. */
+export async function finishInbox(services: Services): Promise<number> {
+  const waiting = await whileStoring(services, storeWaiting(services));
   await afterInbox(services, async () => {});
   return waiting;
 }

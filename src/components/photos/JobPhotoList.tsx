@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { useImportPictures } from '@/hooks/useImportPictures';
+import { useJobPhotos, type JobPhotos } from '@/hooks/useJobPhotos';
+import { Loaded } from '../common/Loaded';
+import { PhotoTools } from './list/PhotoTools';
+import { SectionCardRow } from './list/SectionCardRow';
+import { usePhotoGrid } from './list/usePhotoGrid';
+import { PhotosSkeleton } from './PhotosSkeleton';
+
+interface Surroundings {
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/** The scrolling body of a job's screen: its photos by section, between the rest of the job. */
+export function JobPhotoList({ jobId, ...surroundings }: Surroundings & { jobId: string }) {
+  return (
+    <Loaded query={useJobPhotos(jobId)} skeleton={<PhotosSkeleton />}>
+      {(job) => <Sections job={job} {...surroundings} />}
+    </Loaded>
+  );
+}
+
+function Sections({ job, header, footer }: Surroundings & { job: JobPhotos }) {
+  const grid = usePhotoGrid(job);
+  const importing = useImportPictures(job.jobId);
+  return (
+    <FlashList
+      {...grid}
+      renderItem={({ item }) => <SectionCardRow job={job} row={item} onImport={importing.run} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {job.photos.length > 0 && <PhotoTools jobId={job.jobId} />}
+        </View>
+      }
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, paddingBottom: space.xl },
+  header: { gap: space.md, paddingBottom: space.md },
+});

@@ -1,0 +1,17 @@
+import { useGoBack } from '@/hooks/useGoBack';
+import { useT } from '@/hooks/useT';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+
+export function NoPhotoScreen({ title }: { title: string }) {
+  const t = useT();
+  const goBack = useGoBack();
+  return (
+    <Screen title={title}>
+      <EmptyState icon="images-outline" title={t('photos.nothing.title')} hint={t('photos.nothing.hint')}>
+        <Button label={t('photos.nothing.leave')} variant="tinted" onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

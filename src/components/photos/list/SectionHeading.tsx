@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import { layout } from '../../common/layout';
+import { Txt } from '../../common/Txt';
+
+interface SectionHeadingProps {
+  label: string;
+  count: number;
+  /** The section's buttons. */
+  children: ReactNode;
+}
+
+export function SectionHeading({ label, count, children }: SectionHeadingProps) {
+  const t = useT();
+  return (
+    <View style={[layout.row, styles.heading]}>
+      <View style={layout.fill}>
+        <Txt variant="heading" role="heading" aria-level={2}>
+          {label}
+        </Txt>
+        <Txt variant="detail" color={palette.muted}>
+          {count > 0 ? t('photos.count', { count }) : t('photos.list.none')}
+        </Txt>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 12, paddingBottom: space.sm },
+});
