@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { JobChecks } from '@/components/checks/JobChecks';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { JobIssues } from '@/components/issues/JobIssues';
+import { JobPhotoList } from '@/components/photos/JobPhotoList';
+import { JobSignature } from '@/components/signature/JobSignature';
+import { space } from '@/constants/theme';
+import { JobInfo } from './JobInfo';
+import { JobNotes } from './JobNotes';
+
+/** Each block reads for itself, so that typing in the notes never redraws the photos. */
+export function JobBody({ jobId }: { jobId: string }) {
+  return (
+    <JobPhotoList
+      jobId={jobId}
+      header={<JobInfo jobId={jobId} />}
+      footer={
+        <View style={styles.blocks}>
+          <JobChecks jobId={jobId} />
+          <JobNotes jobId={jobId} />
+          <JobIssues jobId={jobId} />
+          <JobSignature jobId={jobId} />
+        </View>
+      }
+    />
+  );
+}
+
+export function JobBodySkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <CardSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: space.md },
+  skeleton: { padding: space.md },
+});
