@@ -33,4 +33,5 @@ async function importEach(
 }
 
 /** Imports in the order picked. A bad file is named and passed over; a full disk stops the rest. */
-export const importPicked: typeof importEach = (services, ...rest) => whileStoring(services, importEach(services, ...rest));
+export const importPicked: typeof importEach = (services, ...rest) =>
+  whileStoring(services, importEach(services, ...rest));

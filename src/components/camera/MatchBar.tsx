@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import type { JobPhotos } from '@/hooks/useJobPhotos';
+import type { ShotPlan } from '@/hooks/useShotPlan';
+import { useT } from '@/hooks/useT';
+import type { Translate } from '@/locales';
+import { Button } from '../common/Button';
+import { IconTile } from '../common/IconTile';
+import { layout } from '../common/layout';
+import { Sheet } from '../common/Sheet';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { PhotoThumb } from '../photos/PhotoThumb';
+
+function describeWalk(t: Translate, { target, waiting }: ShotPlan) {
+  if (!target) {
+    const title = t(waiting.length > 0 ? 'camera.matching.paused' : 'camera.matching.complete');
+    return { title, detail: t('camera.matching.tapToChoose') };
+  }
+  return {
+    title: t(waiting.includes(target) ? 'camera.matching.remaining' : 'camera.matching.retake', {
+      count: waiting.length,
+    }),
+    detail: target.caption || t('camera.matching.hint'),
+  };
+}
+
+/** Shows the before that the next shot will be paired with, and lets the user skip it or choose another. */
+export function MatchBar({ job, plan }: { job: JobPhotos; plan: ShotPlan }) {
+  const t = useT();
+  const [choosing, setChoosing] = useState(false);
+  const { title, detail } = describeWalk(t, plan);
+  const complete = plan.waiting.length === 0;
+  const choose = (id: string | null) => {
+    setChoosing(false);
+    plan.choose(id);
+  };
+  return (
+    <View style={[layout.row, styles.bar]}>
+      <Tappable
+        accessibilityHint={t('camera.matching.choose')}
+        style={[layout.fill, layout.row]}
+        onPress={() => setChoosing(true)}
+      >
+        {plan.target ? (
+          <PhotoThumb photo={plan.target} size={TOUCH_SIZE} />
+        ) : (
+          <IconTile
+            icon={complete ? 'checkmark' : 'unlink'}
+            tone={complete ? 'green' : 'slate'}
+            size={TOUCH_SIZE}
+          />
+        )}
+        <View aria-live="polite" style={layout.fill}>
+          <Txt variant="label" color={palette.onSolid} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Txt>
+          <Txt variant="detail" color={palette.line} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Txt>
+        </View>
+      </Tappable>
+      {plan.target && (
+        <Button
+          variant="dark"
+          icon="play-skip-forward"
+          label={t('camera.matching.skip')}
+          style={styles.skip}
+          onPress={plan.skip}
+        />
+      )}
+      {choosing && (
+        <Sheet title={t('camera.matching.choose')} onClose={() => setChoosing(false)}>
+          <PhotoStrip
+            label={t('camera.matching.choose')}
+            noneLabel={t('photos.detail.noPair')}
+            job={job}
+            photos={plan.befores}
+            value={plan.target?.id ?? null}
+            onChange={choose}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    marginHorizontal: space.md,
+    padding: space.xs,
+    borderRadius: radius.lg,
+    backgroundColor: palette.darkroomControl,
+  },
+  skip: { paddingHorizontal: space.sm, gap: space.xs },
+});
