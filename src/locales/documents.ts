@@ -35,7 +35,6 @@ export const documents = {
   headings: {
     text: { ja: '作業内容', en: 'Work done' },
     remarks: { ja: '報告事項', en: 'Notes' },
-    photos: { ja: '写真', en: 'Photos' },
     checks: { ja: '点検結果', en: 'Checks' },
     issueSummary: { ja: '指摘事項一覧', en: 'Issue summary' },
     monthly: { ja: '月次報告書', en: 'Monthly report' },
@@ -48,8 +47,10 @@ export const documents = {
   begin: { ja: '記', en: 'Details' },
   end: { ja: '以上', en: 'End of report' },
   continued: { ja: '{{heading}}（続き）', en: '{{heading}} (continued)' },
+  sectionInArea: { ja: '{{section}} ｜ {{area}}', en: '{{section}} – {{area}}' },
+  withReading: { ja: '{{label}}：{{reading}}', en: '{{label}}: {{reading}}' },
   photoNumber: { ja: 'No.{{number}}', en: 'No. {{number}}' },
-  seePhoto: { ja: '（写真 No.{{number}}）', en: '(photo No. {{number}})' },
+  seePhoto: { ja: '（写真 No.{{number}}）', en: ' (photo No. {{number}})' },
   dateRange: { ja: '{{from}} 〜 {{to}}', en: '{{from}} – {{to}}' },
   jobCount: { ja: '{{count}}件', en: '{{count}}' },
   andOthers: {
@@ -57,7 +58,6 @@ export const documents = {
     en: '{{name}} and {{count}} others',
     one: '{{name}} and 1 other',
   },
-  openIssueCount: { ja: '未対応 {{count}}件', en: '{{count}} open issues', one: '1 open issue' },
   seal: { ja: '印影', en: 'Seal' },
   logo: { ja: 'ロゴ', en: 'Logo' },
   confirmation: {

@@ -1,8 +1,10 @@
 import { RESULT_MARKS } from '@/constants/findings';
 import type { MessageKey, Translate } from '@/locales';
+import type { TextStyle } from '@/types/document';
 import { CHECK_RESULTS, type CheckItem } from '@/types/findings';
 import { groupChecks } from './checkGroups';
 import type { JobContent } from './jobContent';
+import { centred, styles } from './text/styles';
 
 export interface CheckRow extends Pick<CheckItem, 'area' | 'label' | 'result' | 'reading' | 'note'> {
   number: number;
@@ -35,19 +37,26 @@ interface InspectionColumn {
   label: MessageKey;
   /** In millimetres. */
   width: number;
-  align?: 'center';
+  style?: TextStyle;
   value: (row: CheckRow) => string | number;
 }
 
+const NUMBER_STYLE = centred(styles.cell);
+
 /** On paper and in the workbook alike. */
 export const INSPECTION_COLUMNS: InspectionColumn[] = [
-  { label: 'documents.fields.number', width: 11, align: 'center', value: (row) => row.number },
+  { label: 'documents.fields.number', width: 11, style: NUMBER_STYLE, value: (row) => row.number },
   { label: 'documents.fields.area', width: 25, value: (row) => row.area },
   { label: 'documents.fields.item', width: 44, value: (row) => row.label },
-  { label: 'documents.fields.result', width: 15, align: 'center', value: (row) => RESULT_MARKS[row.result] },
+  {
+    label: 'documents.fields.result',
+    width: 15,
+    style: styles.mark,
+    value: (row) => RESULT_MARKS[row.result],
+  },
   { label: 'documents.fields.reading', width: 22, value: (row) => row.reading },
   { label: 'documents.fields.note', width: 44, value: (row) => row.note },
-  { label: 'documents.fields.photo', width: 14, align: 'center', value: (row) => row.photoNumber ?? '' },
+  { label: 'documents.fields.photo', width: 14, style: NUMBER_STYLE, value: (row) => row.photoNumber ?? '' },
 ];
 
 export const resultLegend = (t: Translate) =>

@@ -1,7 +1,7 @@
 import type { Layout } from '@/types/job';
 import { formatLongDate } from '@/utils/dates';
 import type { DocumentContext, JobContent } from '../jobContent';
-import type { Block } from '../page/block';
+import { endingWith, type Block } from '../page/block';
 import { confirmation } from './confirmation';
 import { headed } from './headings';
 import { slimHeader } from './letterhead';
@@ -23,7 +23,8 @@ export const formFields = (context: DocumentContext, content: JobContent): Field
 export const formHeader = (context: DocumentContext, content: JobContent, layout: Layout) =>
   slimHeader(context, context.t(`documents.layouts.${layout}`), formFields(context, content));
 
-export const textAndSignature = (context: DocumentContext, content: JobContent): Block[] => [
-  ...headed(context.t('documents.headings.remarks'), prose(content.text)),
-  confirmation(context, content),
-];
+export const textAndSignature = (context: DocumentContext, content: JobContent): Block[] =>
+  endingWith(
+    headed(context.t('documents.headings.remarks'), prose(content.text)),
+    confirmation(context, content),
+  );

@@ -1,5 +1,5 @@
 import { BODY } from '@/constants/documents';
-import type { Shape, Size, TextStyle } from '@/types/document';
+import type { Shape, Size } from '@/types/document';
 import type { DocumentContext } from '../jobContent';
 import {
   beside,
@@ -13,27 +13,38 @@ import {
   widestLine,
   type Block,
 } from '../page/block';
+import { textWidth } from '../text/font';
 import { styles } from '../text/styles';
 import { underlined } from './headings';
 import { filledIn, type Field } from './table';
 
-const SEAL = { side: 19, behindName: 3.5, aboveLastLine: 9.2 } as const;
+const SEAL = { side: 19, behindName: 3, belowName: 3.6 } as const;
 const LOGO = { width: 22, height: 15, gap: 3 } as const;
+const NAME_SIZES = [12, 11, 10, 9];
 const ISSUER_WIDTH = 92;
 const COLUMN_GAP = 5;
-const SLIM_LABEL_WIDTH = 16;
+const SLIM_LABEL_WIDTH = 17;
+
+/** A long name is set a little smaller, if that keeps it on one line. */
+function nameBlock(name: string, width: number): Block {
+  const sizes = NAME_SIZES.map((size) => ({ ...styles.name, size }));
+  const fitting = sizes.find((style) => textWidth(name, style) <= width);
+  return textBlock(name, width, fitting ?? styles.heading);
+}
 
 /** The issuer's name with the seal behind its end, and the company's details below. */
 export function sealedName({ issuer, t }: DocumentContext, maxWidth: number): Block & Size {
   const overhang = issuer.sealPath ? SEAL.side - SEAL.behindName : 0;
-  const name = textBlock(issuer.name, maxWidth - overhang, styles.name);
+  const name = nameBlock(issuer.name, maxWidth - overhang);
   const details = textBlock(issuer.details, maxWidth, styles.detail);
   const nameWidth = widestLine(name);
-  const words = stack(name, spaced(issuer.sealPath ? 2.6 : 0.6, details));
+  const words = stack(name, spaced(issuer.sealPath ? SEAL.belowName : 0.6, details));
   const width = Math.max(nameWidth + overhang, widestLine(details));
   if (!issuer.sealPath) return { ...words, width };
 
-  const sealTop = name.height - styles.name.lineHeight - SEAL.aboveLastLine;
+  // Level with the name's last line, or a little higher to keep clear of the details.
+  const below = details.height > 0 ? SEAL.belowName : (SEAL.side - styles.name.lineHeight) / 2;
+  const sealTop = name.height + below - SEAL.side;
   const top = Math.max(0, -sealTop);
   const seal: Shape = {
     kind: 'picture',
@@ -72,8 +83,8 @@ function issuerBlock(context: DocumentContext): Block & Size {
   return { width, height, shapes: [logo, ...words.shapes] };
 }
 
-export function addresseeBlock(addressee: string, width: number, style: TextStyle = styles.large): Block {
-  const words = textBlock(addressee, width, style);
+export function addresseeBlock(addressee: string, width: number): Block {
+  const words = textBlock(addressee, width, styles.large);
   if (words.height === 0) return EMPTY;
   return stack(words, spaced(0.4, rule(Math.min(width, widestLine(words) + 4))));
 }

@@ -7,7 +7,7 @@ import { beside, indented, spaced, stack, textBlock, widestLine, type Block } fr
 import { fitPhoto } from '../printCopy';
 import { flushRight, styles } from '../text/styles';
 
-const { width: CELL_WIDTH, height: SLOT_HEIGHT } = PHOTO_SLOTS.grid;
+const GUTTER = BODY.width - 2 * PHOTO_SLOTS.grid.width;
 const TIME_STYLE = { ...flushRight(styles.note), lineHeight: styles.label.lineHeight };
 
 /** The whole photo, centred. A pale mat fills what it leaves of the slot, which keeps the grid even. */
@@ -19,27 +19,28 @@ export function mountedPhoto(photo: Photo, slot: Size): Block {
 }
 
 /** The number, any tags and the capture time on one line, then the caption. */
-export function captionBlock({ t }: DocumentContext, shown: ShownPhoto, tags: string[]): Block {
-  const time = textBlock(shown.takenAt, CELL_WIDTH, TIME_STYLE);
+function captionBlock({ t }: DocumentContext, shown: ShownPhoto, tags: string[], width: number): Block {
+  const time = textBlock(shown.takenAt, width, TIME_STYLE);
   const label = [t('documents.photoNumber', { number: shown.number }), ...tags].filter(Boolean).join('　');
   return stack(
-    beside(textBlock(label, CELL_WIDTH - widestLine(time) - 2, styles.label), time),
-    textBlock(shown.photo.caption, CELL_WIDTH, styles.caption),
+    beside(textBlock(label, width - widestLine(time) - 2, styles.label), time),
+    textBlock(shown.photo.caption, width, styles.caption),
   );
 }
 
-export interface PhotoCell {
-  photo: Photo;
-  caption: Block;
-}
-
-/** One or two photos across the page, each above its caption. */
-export const photoRow = (cells: PhotoCell[], slotHeight: number = SLOT_HEIGHT): Block =>
-  beside(
-    ...cells.map(({ photo, caption }, column) =>
-      indented(
-        column * (BODY.width - CELL_WIDTH),
-        stack(mountedPhoto(photo, { width: CELL_WIDTH, height: slotHeight }), spaced(0.8, caption)),
-      ),
-    ),
+/** One or two photos across the middle of the page, each above its caption. */
+export function photoRow(
+  context: DocumentContext,
+  photos: ShownPhoto[],
+  tagsOf: (shown: ShownPhoto) => string[],
+  scale = 1,
+): Block {
+  const slot = { width: PHOTO_SLOTS.grid.width * scale, height: PHOTO_SLOTS.grid.height * scale };
+  const lefts = [(BODY.width - GUTTER) / 2 - slot.width, (BODY.width + GUTTER) / 2];
+  return beside(
+    ...photos.map((shown, column) => {
+      const caption = captionBlock(context, shown, tagsOf(shown), slot.width);
+      return indented(lefts[column] ?? 0, stack(mountedPhoto(shown.photo, slot), spaced(0.8, caption)));
+    }),
   );
+}

@@ -1,42 +1,27 @@
-import { BODY } from '@/constants/documents';
-import type { DocumentContext, ShownSection } from '../jobContent';
-import { spaced, stack, textBlock, type Block } from '../page/block';
-import { styles } from '../text/styles';
+import type { DocumentContext, ShownPhoto, ShownSection } from '../jobContent';
+import type { Block } from '../page/block';
 import { headed, heading } from './headings';
-import { captionBlock, photoRow } from './photoCells';
+import { photoRow } from './photoCells';
 
-const ROW_GAP = 2.5;
+const ROW_GAP = 3;
 
-function areaHeading(area: string): Block {
-  const words = textBlock(area && `■ ${area}`, BODY.width, styles.label);
-  return { ...words, height: words.height && words.height + 0.6 };
-}
-
-/** Photos two across, under their section and area. Both are named again on each new page. */
+/** Photos two across, under their section and area. One heading names both, so that three rows fit a page. */
 export function photoSections(context: DocumentContext, sections: ShownSection[]): Block[] {
-  return sections.flatMap(({ label, paired, areas }) => {
-    const continued = heading(context.t('documents.continued', { heading: label }));
-    const rows = areas.flatMap(({ area, rows }) => {
-      const name = areaHeading(area);
-      const bothHeadings = stack(continued, name);
-      return rows.map((photos, index): Block => {
-        const row = photoRow(
-          photos.map((shown) => ({
-            photo: shown.photo,
-            caption: captionBlock(context, shown, [
-              paired ? shown.section : '',
-              shown.area === area ? '' : shown.area,
-            ]),
-          })),
-        );
-        return index === 0
-          ? { ...stack(name, row), runningHead: continued }
-          : { ...row, runningHead: bothHeadings };
-      });
-    });
-    return headed(
-      label,
-      rows.map((row, index) => spaced(index && ROW_GAP, row)),
-    );
-  });
+  const { t } = context;
+  return sections.flatMap(({ label, paired, areas }) =>
+    areas.flatMap(({ area, rows }) => {
+      const name = area ? t('documents.sectionInArea', { section: label, area }) : label;
+      const runningHead = heading(t('documents.continued', { heading: name }));
+      const tagsOf = (shown: ShownPhoto) => [
+        paired ? shown.section : '',
+        shown.area === area ? '' : shown.area,
+      ];
+      const blocks = rows.map((photos, index) => ({
+        ...photoRow(context, photos, tagsOf),
+        gap: index === 0 ? 0 : ROW_GAP,
+        runningHead,
+      }));
+      return headed(name, blocks);
+    }),
+  );
 }

@@ -1,12 +1,13 @@
-import { BODY, PHOTO_SLOTS } from '@/constants/documents';
+import { BODY } from '@/constants/documents';
 import { formHeader, textAndSignature } from '../blocks/jobParts';
-import { captionBlock, photoRow } from '../blocks/photoCells';
+import { photoRow } from '../blocks/photoCells';
 import type { DocumentContext, JobContent, ShownPhoto } from '../jobContent';
-import { spaced, stack, type Block } from '../page/block';
+import { EMPTY, spaced, stack, type Block } from '../page/block';
+import { inRowsOf } from '../photoRows';
 
 const ROWS_PER_PAGE = 3;
 const GAP = 4;
-const SMALLEST_SLOT_HEIGHT = 48;
+const SCALES = [1, 0.96, 0.92, 0.88, 0.84, 0.8, 0.75];
 
 /** Every place is filled, except that a pair always shares a row. */
 function twoAcross({ sections }: JobContent): ShownPhoto[][] {
@@ -22,24 +23,28 @@ function twoAcross({ sections }: JobContent): ShownPhoto[][] {
   return packed;
 }
 
+/** A page's rows. Their photos give way to the header and to long captions, if that keeps them together. */
+function fitRows(context: DocumentContext, rows: ShownPhoto[][], above: Block): Block[] {
+  const atScale = (scale: number) =>
+    rows.map((photos) =>
+      spaced(
+        GAP,
+        photoRow(context, photos, ({ section, area }) => [section, area], scale),
+      ),
+    );
+  for (const scale of SCALES) {
+    const blocks = atScale(scale);
+    if (stack(above, ...blocks).height <= BODY.height) return blocks;
+  }
+  return atScale(1);
+}
+
 export function album(context: DocumentContext, content: JobContent): Block[] {
   const header = formHeader(context, content, 'album');
-  const rows = twoAcross(content).map((photos) =>
-    photos.map((shown) => ({
-      photo: shown.photo,
-      caption: captionBlock(context, shown, [shown.section, shown.area]),
-    })),
-  );
-  const fullRows = rows.map((cells) => spaced(GAP, photoRow(cells)));
-
-  // The first photos give way to the header, so that page one holds three rows as well.
-  const excess = stack(header, ...fullRows.slice(0, ROWS_PER_PAGE)).height - BODY.height;
-  const firstHeight = PHOTO_SLOTS.grid.height - excess / ROWS_PER_PAGE;
-  const shrunk = excess > 0 && firstHeight >= SMALLEST_SLOT_HEIGHT ? rows.slice(0, ROWS_PER_PAGE) : [];
+  const pages = inRowsOf(ROWS_PER_PAGE, twoAcross(content));
   return [
     header,
-    ...shrunk.map((cells) => spaced(GAP, photoRow(cells, firstHeight))),
-    ...fullRows.slice(shrunk.length),
+    ...pages.flatMap((rows, index) => fitRows(context, rows, index === 0 ? header : EMPTY)),
     ...textAndSignature(context, content),
   ];
 }

@@ -4,13 +4,25 @@ import { underlined } from '../blocks/headings';
 import { addresseeBlock, sealedName } from '../blocks/letterhead';
 import { filledIn, type Field } from '../blocks/table';
 import type { DocumentContext } from '../jobContent';
-import { beside, EMPTY, indented, place, rule, spaced, stack, textBlock, type Block } from '../page/block';
+import {
+  beside,
+  EMPTY,
+  indented,
+  place,
+  rule,
+  spaced,
+  stack,
+  textBlock,
+  widestLine,
+  type Block,
+} from '../page/block';
 import { styles } from '../text/styles';
 
 const TITLE_CENTRE = 76;
 const FIELDS_CENTRE = 142;
 const FIELDS = { width: 130, labelWidth: 28 } as const;
 const LOGO = { width: 50, height: 20 } as const;
+const MOST_LARGE_LINES = 3;
 const LEAST_GAP = 6;
 
 export interface CoverContent {
@@ -27,7 +39,7 @@ function fieldList(fields: Field[]): Block {
       indented(2, textBlock(label, labelWidth - 2, labelStyle)),
       indented(labelWidth, textBlock(value, width - labelWidth, styles.large)),
     );
-    return spaced(4, stack(words, spaced(2, rule(width, undefined, palette.faint))));
+    return spaced(4, stack(words, spaced(2, rule(width, { fill: palette.faint }))));
   });
   return indented((BODY.width - width) / 2, stack(...rows));
 }
@@ -46,7 +58,10 @@ function foot(context: DocumentContext): Block {
 }
 
 export function cover(context: DocumentContext, content: CoverContent): Block[] {
-  const title = underlined(textBlock(content.title, BODY.width, styles.coverTitle), 5, FIELDS.width);
+  const large = textBlock(content.title, BODY.width, styles.coverTitle);
+  const words =
+    large.shapes.length > MOST_LARGE_LINES ? textBlock(content.title, BODY.width, styles.title) : large;
+  const title = underlined(words, 5, Math.min(BODY.width, Math.max(FIELDS.width, widestLine(words))));
   const fields = fieldList(content.fields);
   const issuer = foot(context);
   const parts: [Block, number][] = [

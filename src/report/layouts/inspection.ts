@@ -10,10 +10,10 @@ import { flushRight, styles } from '../text/styles';
 export function inspection(context: DocumentContext, content: JobContent): Block[] {
   const { t } = context;
   const rows = inspectionRows(content);
-  const columns = INSPECTION_COLUMNS.map(({ label, width, align, value }): Column<CheckRow> => ({
+  const columns = INSPECTION_COLUMNS.map(({ label, width, style, value }): Column<CheckRow> => ({
     label: t(label),
     width,
-    style: { ...styles.cell, align },
+    style,
     cell: (row) => String(value(row)),
   }));
   return [

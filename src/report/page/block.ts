@@ -1,5 +1,6 @@
+import { PIXELS_PER_MM } from '@/constants/documents';
 import { palette } from '@/constants/theme';
-import type { Shape, TextStyle } from '@/types/document';
+import type { BoxShape, Shape, TextStyle } from '@/types/document';
 import { breakLines } from '../text/breakLines';
 import { textWidth } from '../text/font';
 
@@ -14,12 +15,21 @@ export interface Block {
   runningHead?: Block;
 }
 
+/** One CSS pixel, the thinnest that a printer draws. */
+export const HAIRLINE = 1 / PIXELS_PER_MM;
+
 export const EMPTY: Block = { height: 0, shapes: [] };
 
 export const place = ({ shapes }: Pick<Block, 'shapes'>, x: number, y: number): Shape[] =>
   x === 0 && y === 0 ? shapes : shapes.map((shape) => ({ ...shape, x: shape.x + x, y: shape.y + y }));
 
 export const spaced = (gap: number, block: Block): Block => ({ ...block, gap });
+
+/** Keeps an ending, such as a signature, from standing alone on a page. */
+export const endingWith = (body: Block[], ending: Block[]): Block[] =>
+  [...body, ...ending].map((block, index, all) =>
+    index >= body.length - 1 && index < all.length - 1 ? { ...block, keepWithNext: true } : block,
+  );
 
 export const indented = (x: number, block: Block): Block => ({ ...block, shapes: place(block, x, 0) });
 
@@ -40,7 +50,10 @@ export const widestLine = ({ shapes }: Block) =>
     0,
   );
 
-export const rule = (width: number, height = 0.27, fill: string = palette.paperInk): Block => ({
+export const rule = (
+  width: number,
+  { height = HAIRLINE, fill = palette.paperInk }: Partial<BoxShape> = {},
+): Block => ({
   height,
   shapes: [{ kind: 'box', x: 0, y: 0, width, height, fill }],
 });

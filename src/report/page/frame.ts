@@ -1,11 +1,10 @@
 import { BODY } from '@/constants/documents';
-import { palette } from '@/constants/theme';
 import type { Page } from '@/types/document';
 import { shorten } from '../text/breakLines';
 import { flushRight, styles } from '../text/styles';
-import { beside, place, rule, spaced, stack, textBlock } from './block';
+import { beside, place, textBlock } from './block';
 
-const FOOTER_TOP = BODY.height + 2;
+const FOOTER_TOP = BODY.height + 3;
 const TITLE_WIDTH = BODY.width - 25;
 
 /** Pages that share a title in their footer. A cover has none, and so no footer. */
@@ -20,13 +19,12 @@ export function framePages(chapters: Chapter[]): Page[] {
   const numberStyle = flushRight(styles.note);
   let number = 0;
   return chapters.flatMap(({ title, pages }) => {
-    const line = rule(BODY.width, undefined, palette.faint);
     const name = textBlock(shorten(title ?? '', TITLE_WIDTH, styles.note), BODY.width, styles.note);
     return pages.map((page) => {
       number += 1;
       if (title === null) return page;
       const count = textBlock(`${number} / ${total}`, BODY.width, numberStyle);
-      return [...page, ...place(stack(line, spaced(0.7, beside(name, count))), 0, FOOTER_TOP)];
+      return [...page, ...place(beside(name, count), 0, FOOTER_TOP)];
     });
   });
 }

@@ -13,8 +13,10 @@ export const styles = {
   prose: { size: 10.5, lineHeight: 6.2, weight: 400, color: ink },
   body: { size: 10.5, lineHeight: 5.4, weight: 400, color: ink },
   cell: { size: 9.5, lineHeight: 4.8, weight: 400, color: ink },
+  mark: { size: 12, lineHeight: 4.8, weight: 700, color: ink, align: 'center' },
   label: { size: 9, lineHeight: 4.6, weight: 700, color: ink },
   caption: { size: 9, lineHeight: 4.4, weight: 400, color: ink },
+  aside: { size: 9, lineHeight: 4.4, weight: 400, color: palette.paperMuted },
   detail: { size: 8, lineHeight: 4, weight: 400, color: ink },
   note: { size: 8, lineHeight: 4, weight: 400, color: palette.paperMuted },
 } satisfies Record<string, TextStyle>;

@@ -16,7 +16,9 @@ function checkCells(row: CheckRow) {
   const height = Math.max(
     ...INSPECTION_COLUMNS.map(({ value, width }) => rowHeight(String(value(row)), width)),
   );
-  return INSPECTION_COLUMNS.map(({ value, align }) => cell(value(row), { ...RULED, align, height }));
+  return INSPECTION_COLUMNS.map(({ value, style }) =>
+    cell(value(row), { ...RULED, align: style?.align, height }),
+  );
 }
 
 export function inspectionSheet(context: DocumentContext, content: JobContent): SheetPlan {

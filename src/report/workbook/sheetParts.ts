@@ -25,8 +25,9 @@ type CellStyle = Omit<CellObject, 'value' | 'type'>;
 const LINE_HEIGHT = 16;
 const ROW_PADDING = 3;
 const TALLEST_ROW = 409;
-/** Column widths are in digits of the workbook's default font. */
-const DIGIT_PIXELS = 8;
+/** Column widths are counted in digits of the default font, so it is one that every computer has. */
+export const DEFAULT_FONT = { fontFamily: 'Arial', fontSize: 10 };
+const DIGIT_PIXELS = 7;
 
 const PLAIN: CellStyle = { fontFamily: 'Yu Gothic', fontSize: 10, alignVertical: 'center', wrap: true };
 export const RULED: CellStyle = { borderStyle: 'thin', borderColor: palette.paperInk };

@@ -5,6 +5,7 @@ import { printCopySpec } from '@/report/printCopy';
 import { inspectionSheet } from '@/report/workbook/inspectionSheet';
 import { ledgerSheet } from '@/report/workbook/ledgerSheet';
 import { printSetup } from '@/report/workbook/printSetup';
+import { DEFAULT_FONT } from '@/report/workbook/sheetParts';
 import type { TaskOptions } from '@/types/task';
 import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
@@ -46,7 +47,7 @@ export async function makeWorkbook(
   const file = await writeXlsxFile(
     sheet.rows,
     { sheet: sheet.name, columns: sheet.columns, images, showGridLines: false },
-    { features: [printSetup(sheet)] },
+    { ...DEFAULT_FONT, features: [printSetup(sheet)] },
   ).toArrayBuffer();
   await checkpoint(signal);
 
