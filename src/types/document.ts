@@ -42,6 +42,8 @@ export interface BoxShape extends Rect {
 export interface PhotoShape extends Rect {
   kind: 'photo';
   photo: Photo;
+  /** The layout's usual slot. A photo that gave way to text still prints from the copy made for this. */
+  slot: Size;
 }
 
 /** A PNG in the documents folder, fitted inside its place: the seal, the logo or a signature. */

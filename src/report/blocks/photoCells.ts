@@ -11,11 +11,12 @@ const GUTTER = BODY.width - 2 * PHOTO_SLOTS.grid.width;
 const TIME_STYLE = { ...flushRight(styles.note), lineHeight: styles.label.lineHeight };
 
 /** The whole photo, centred. A pale mat fills what it leaves of the slot, which keeps the grid even. */
-export function mountedPhoto(photo: Photo, slot: Size): Block {
+export function mountedPhoto(photo: Photo, usualSlot: Size, scale = 1): Block & Size {
+  const slot = { width: usualSlot.width * scale, height: usualSlot.height * scale };
   const size = fitPhoto(photo, slot);
   const [x, y] = [(slot.width - size.width) / 2, (slot.height - size.height) / 2];
   const mat: Shape[] = x + y > 0.3 ? [{ kind: 'box', x: 0, y: 0, ...slot, fill: palette.paperTint }] : [];
-  return { height: slot.height, shapes: [...mat, { kind: 'photo', photo, x, y, ...size }] };
+  return { ...slot, shapes: [...mat, { kind: 'photo', photo, slot: usualSlot, x, y, ...size }] };
 }
 
 /** The number, any tags and the capture time on one line, then the caption. */
@@ -35,12 +36,14 @@ export function photoRow(
   tagsOf: (shown: ShownPhoto) => string[],
   scale = 1,
 ): Block {
-  const slot = { width: PHOTO_SLOTS.grid.width * scale, height: PHOTO_SLOTS.grid.height * scale };
-  const lefts = [(BODY.width - GUTTER) / 2 - slot.width, (BODY.width + GUTTER) / 2];
   return beside(
     ...photos.map((shown, column) => {
-      const caption = captionBlock(context, shown, tagsOf(shown), slot.width);
-      return indented(lefts[column] ?? 0, stack(mountedPhoto(shown.photo, slot), spaced(0.8, caption)));
+      const photo = mountedPhoto(shown.photo, PHOTO_SLOTS.grid, scale);
+      const left = (BODY.width + GUTTER) / 2 + (column - 1) * (photo.width + GUTTER);
+      return indented(
+        left,
+        stack(photo, spaced(0.8, captionBlock(context, shown, tagsOf(shown), photo.width))),
+      );
     }),
   );
 }

@@ -8,7 +8,7 @@ import { styles } from '../text/styles';
 
 export const LEDGER_PHOTOS_PER_PAGE = 3;
 const GAP = 4;
-const SMALLEST_SLOT_HEIGHT = 54;
+const SMALLEST_SCALE = 0.65;
 const LABEL_WIDTH = 19;
 
 export const ledgerFields = ({ t }: DocumentContext, shown: ShownPhoto): Field[] => [
@@ -18,27 +18,26 @@ export const ledgerFields = ({ t }: DocumentContext, shown: ShownPhoto): Field[]
   [t('documents.fields.section'), shown.section],
 ];
 
-function entry(context: DocumentContext, shown: ShownPhoto, height: number): Block {
-  const slot = { width: (PHOTO_SLOTS.ledger.width * height) / PHOTO_SLOTS.ledger.height, height };
-  const notesWidth = BODY.width - slot.width - GAP;
+function entry(context: DocumentContext, shown: ShownPhoto, scale: number): Block {
+  const photo = mountedPhoto(shown.photo, PHOTO_SLOTS.ledger, scale);
+  const notesWidth = BODY.width - photo.width - GAP;
   const fields = stack(...fieldRows(ledgerFields(context, shown), LABEL_WIDTH, notesWidth, styles.caption));
   const caption = tableRow([textCell(shown.photo.caption, notesWidth)], {
-    minHeight: height - fields.height,
+    minHeight: photo.height - fields.height,
     atTop: true,
   });
-  return beside(mountedPhoto(shown.photo, slot), indented(BODY.width - notesWidth, stack(fields, caption)));
+  return beside(photo, indented(BODY.width - notesWidth, stack(fields, caption)));
 }
 
 export function ledger(context: DocumentContext, content: JobContent): Block[] {
   const header = formHeader(context, content, 'ledger');
-  const fullHeight = PHOTO_SLOTS.ledger.height;
   // The first photos give way to the header, so that page one holds three as well.
-  const room = (BODY.height - header.height) / LEDGER_PHOTOS_PER_PAGE - GAP;
-  const firstHeight = room < SMALLEST_SLOT_HEIGHT ? fullHeight : Math.min(room, fullHeight);
+  const fitting = ((BODY.height - header.height) / LEDGER_PHOTOS_PER_PAGE - GAP) / PHOTO_SLOTS.ledger.height;
+  const firstScale = fitting < SMALLEST_SCALE ? 1 : Math.min(fitting, 1);
   return [
     header,
     ...content.photos.map((shown, index) =>
-      spaced(GAP, entry(context, shown, index < LEDGER_PHOTOS_PER_PAGE ? firstHeight : fullHeight)),
+      spaced(GAP, entry(context, shown, index < LEDGER_PHOTOS_PER_PAGE ? firstScale : 1)),
     ),
     ...textAndSignature(context, content),
   ];

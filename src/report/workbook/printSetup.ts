@@ -1,9 +1,17 @@
 import type { Feature, FileContent } from 'write-excel-file/universal-single-thread';
-import { insertElementMarkupAccordingToOrderOfSiblings as insert } from 'write-excel-file/utility';
+import {
+  findElement,
+  replaceElement,
+  insertElementMarkupAccordingToOrderOfSiblings as insert,
+} from 'write-excel-file/utility';
 import type { SheetPlan } from './sheetParts';
 
-const WORKBOOK = 'xl/workbook.xml';
+const STYLES = 'xl/styles.xml';
 const WORKSHEET = 'xl/worksheets/sheet{id}.xml';
+
+/** Without it LibreOffice counts column widths in a font of its own, and photos sit off centre. */
+const DEFAULT_STYLE =
+  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>';
 
 function worksheetElements({ pageBreaksAfter: rows }: SheetPlan): string[] {
   const breaks = rows.map((row) => `<brk id="${row}" max="16383" man="1"/>`).join('');
@@ -29,12 +37,14 @@ export const printSetup = (sheet: SheetPlan): Feature<FileContent | string> => (
             xml,
           ),
       },
-      [WORKBOOK]: {
+      [STYLES]: { transform: (xml) => insert(xml, STYLES, 'styleSheet', DEFAULT_STYLE) },
+      'xl/workbook.xml': {
         transform(xml) {
           const { name, repeatedRow: row } = sheet;
-          if (!row) return xml;
+          const names = findElement(xml, 'definedNames');
+          if (!row || !names) return xml;
           const titles = `<definedName name="_xlnm.Print_Titles" localSheetId="0">'${name}'!$${row}:$${row}</definedName>`;
-          return insert(xml, WORKBOOK, 'workbook', `<definedNames>${titles}</definedNames>`);
+          return replaceElement(xml, names, `<definedNames>${titles}</definedNames>`);
         },
       },
     },

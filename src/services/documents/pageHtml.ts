@@ -32,7 +32,10 @@ export async function shapeFile(
   const { cache, documents } = services.files;
   const [folder, { path }] =
     shape.kind === 'photo'
-      ? [cache, await recipientImage(services, shape.photo, printCopySpec(shape.photo, shape, sharpness))]
+      ? [
+          cache,
+          await recipientImage(services, shape.photo, printCopySpec(shape.photo, shape.slot, sharpness)),
+        ]
       : [documents, shape];
   return { shape, folder, path, byteSize: (await folder.size(path)) ?? 0 };
 }

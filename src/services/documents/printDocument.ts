@@ -7,7 +7,6 @@ import {
 import type { DocumentPlan, Sharpness } from '@/types/document';
 import type { PdfSize } from '@/types/preferences';
 import type { TaskOptions } from '@/types/task';
-import { AppError } from '@/utils/errors';
 import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
 import type { Services } from '../services';
@@ -61,6 +60,5 @@ export async function printDocument(
     byteSize = (await services.files.cache.size(path)) ?? 0;
     if (byteSize <= MAIL_TARGET_BYTES) break;
   }
-  if (byteSize === 0) throw new AppError('documents.errors.printFailed');
   return { path, byteSize, overMailTarget: size === 'mail' && byteSize > MAIL_TARGET_BYTES };
 }

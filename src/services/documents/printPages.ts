@@ -54,6 +54,7 @@ export async function printPages(
     const partPath = outboxPath(services, 'part.pdf');
     partPaths.push(partPath);
     await cache.adopt(uri, partPath);
+    if (!(await cache.size(partPath))) throw new AppError('documents.errors.printFailed');
     advance(pages.length);
     await checkpoint(signal);
     return partPath;
