@@ -9,6 +9,12 @@ export const selectPhoto = async (db: Db, id: string): Promise<Photo | null> =>
 export const selectPhotosById = (db: Db, ids: string[]): Promise<Photo[]> =>
   db.select().from(photos).where(inArray(photos.id, ids));
 
+export const selectAftersOf = (db: Db, jobId: string, beforeId: string): Promise<Photo[]> =>
+  db
+    .select()
+    .from(photos)
+    .where(and(eq(photos.jobId, jobId), eq(photos.beforePhotoId, beforeId)));
+
 export async function selectNextOrder(db: Db, jobId: string): Promise<number> {
   const [row] = await db
     .select({ last: max(photos.order) })
@@ -39,11 +45,14 @@ export const updatePhotoRows = (db: Db, ids: string[], changes: Partial<Photo>, 
     .set({ ...changes, updatedAt: now })
     .where(inArray(photos.id, ids));
 
-export const unpairFrom = (db: Db, beforeIds: string[], now: number) =>
-  db
+export function unpairFrom(db: Db, beforeIds: string[], now: number) {
+  // Naming the jobs lets the index keep the search to their photos.
+  const jobIds = db.select({ jobId: photos.jobId }).from(photos).where(inArray(photos.id, beforeIds));
+  return db
     .update(photos)
     .set({ beforePhotoId: null, updatedAt: now })
-    .where(inArray(photos.beforePhotoId, beforeIds));
+    .where(and(inArray(photos.jobId, jobIds), inArray(photos.beforePhotoId, beforeIds)));
+}
 
 /** What points at the photos is cleared here, not by the foreign keys, so that it counts as changed. */
 export async function deletePhotoRows(db: Db, ids: string[], now: number) {

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { photosInPhase } from '@/report/photoPairs';
 import { sectionOf } from '@/report/photoSections';
+import { latestShot } from '@/services/photos/latestShot';
 import {
   afterFailing,
   afterShooting,
@@ -16,7 +17,7 @@ export type ShotPlan = ReturnType<typeof useShotPlan>;
 
 /** Where the next shot goes: its section, its area and, for an after, its before. It opens where it left off. */
 export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
-  const latest = job.photos.at(-1);
+  const latest = latestShot(job.photos);
   const [sectionKey, setSection] = useState(firstSection ?? latest?.section ?? '');
   const [ownArea, setOwnArea] = useState(latest?.area ?? '');
   const [walk, setWalk] = useState(WALK_START);

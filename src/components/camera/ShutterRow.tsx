@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
-import { rotateLatest } from '@/services/photos/rotateLatest';
+import { latestShot, rotateLatestShot } from '@/services/photos/latestShot';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
@@ -23,8 +23,8 @@ export function ShutterRow({ job: { jobId, photos }, ready, saving, onShoot }: S
   const t = useT();
   const router = useRouter();
   const goBack = useGoBack();
-  const rotate = useAction(rotateLatest);
-  const latest = photos.at(-1);
+  const rotate = useAction(rotateLatestShot);
+  const latest = latestShot(photos);
   return (
     <View style={[layout.row, styles.row]}>
       <View style={styles.lastShot}>

@@ -1,7 +1,14 @@
 import { STORED_PHOTO } from '@/constants/photos';
 import type { Db } from '@/db/database';
 import { selectJob } from '@/db/jobRecord';
-import { insertPhoto, selectDeletedOwners, selectNextOrder, selectPhoto, unpairFrom } from '@/db/photos';
+import {
+  insertPhoto,
+  selectAftersOf,
+  selectDeletedOwners,
+  selectNextOrder,
+  selectPhoto,
+  unpairFrom,
+} from '@/db/photos';
 import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
@@ -23,6 +30,15 @@ async function findJobFor(db: Db, arrival: Arrival): Promise<Job | null> {
   return job;
 }
 
+/** Null if the before is gone, or if its after was shot again while this one was held back. */
+async function findBeforeFor(db: Db, { jobId, beforePhotoId, takenAt }: Arrival): Promise<Photo | null> {
+  if (!beforePhotoId) return null;
+  const rivals = await selectAftersOf(db, jobId, beforePhotoId);
+  return rivals.some((rival) => (rival.takenAt ?? 0) > (takenAt ?? Infinity))
+    ? null
+    : selectPhoto(db, beforePhotoId);
+}
+
 async function storeFile({ files, images }: Services, id: string, sourcePath: string): Promise<StoredFile> {
   const { longEdge, quality } = STORED_PHOTO;
   const { uri, width, height } = await images
@@ -42,7 +58,7 @@ async function storeRow(db: Db, arrival: Arrival, file: StoredFile, now: number)
   if (!job) return null;
   // The job may have changed while the picture waited.
   const section = sectionOf(job, arrival);
-  const before = arrival.beforePhotoId ? await selectPhoto(db, arrival.beforePhotoId) : null;
+  const before = await findBeforeFor(db, arrival);
   if (before) await unpairFrom(db, [before.id], now);
 
   const photo: Photo = {
