@@ -6,12 +6,7 @@ import {
 } from 'write-excel-file/utility';
 import type { SheetPlan } from './sheetParts';
 
-const STYLES = 'xl/styles.xml';
 const WORKSHEET = 'xl/worksheets/sheet{id}.xml';
-
-/** Without it LibreOffice counts column widths in a font of its own, and photos sit off centre. */
-const DEFAULT_STYLE =
-  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>';
 
 function worksheetElements({ pageBreaksAfter: rows }: SheetPlan): string[] {
   const breaks = rows.map((row) => `<brk id="${row}" max="16383" man="1"/>`).join('');
@@ -37,7 +32,6 @@ export const printSetup = (sheet: SheetPlan): Feature<FileContent | string> => (
             xml,
           ),
       },
-      [STYLES]: { transform: (xml) => insert(xml, STYLES, 'styleSheet', DEFAULT_STYLE) },
       'xl/workbook.xml': {
         transform(xml) {
           const { name, repeatedRow: row } = sheet;

@@ -4,10 +4,12 @@ import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
 import { listJobIssues } from '../issues/listIssues';
 import { loadJobRecord } from '../jobRecord';
+import { whenShotsStored } from '../photos/inbox';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import type { Services } from '../services';
 
 export async function loadJobContent(services: Services, jobId: string, locale: Locale) {
+  await whenShotsStored(services);
   const record = await loadJobRecord(services, jobId);
   const included = record.photos.filter(({ excluded }) => !excluded);
   const unreadablePhotos = await findUnreadablePhotos(services, included);
