@@ -34,7 +34,7 @@ const LOCAL = { signature: 0x04034b50, length: 30 };
 const CENTRAL = { signature: 0x02014b50, length: 46 };
 const END = { signature: 0x06054b50, length: 22 };
 const LONGEST_COMMENT = 0xffff;
-const STORED = 0;
+export const STORED = 0;
 /** Deflate expands at most a thousandfold, which bounds what one step can hold. */
 const INFLATE_STEP = 4096;
 

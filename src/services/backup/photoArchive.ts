@@ -8,6 +8,7 @@ import { checkpoint } from '@/utils/tasks';
 import { writeZip } from '../archive/writeZip';
 import { loadJobRecord } from '../jobRecord';
 import { outboxPath } from '../outbox';
+import { whenShotsStored } from '../photos/inbox';
 import { recipientImage } from '../photos/recipientImage';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import { loadLocale } from '../preferences';
@@ -19,6 +20,7 @@ import { datedJobName, photoFileName } from './entryNames';
  * Like the report, it goes without those known to be unreadable, which the screen names beforehand.
  */
 export async function makePhotoArchive(services: Services, jobId: string, task: TaskOptions = {}) {
+  await whenShotsStored(services);
   const { job, photos } = await loadJobRecord(services, jobId);
   const locale = await loadLocale(services);
   const unreadable = await findUnreadablePhotos(services, photos);

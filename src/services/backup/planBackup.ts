@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { selectJobSizes } from '@/db/backup';
 import { selectPhotos } from '@/db/jobRecord';
 import { partSizeFor, splitIntoParts, totalOf } from '../archive/parts';
+import { whenShotsStored } from '../photos/inbox';
 import type { Services } from '../services';
 
 /** A job, or for one that outgrows a part, its photos with ids from `firstId` up to but not `endId`. */
@@ -41,6 +42,7 @@ async function sliceJob({ database }: Services, jobId: string, partBytes: number
 }
 
 export async function planBackup(services: Services, partBytes?: number): Promise<BackupPlan> {
+  await whenShotsStored(services);
   const createdAt = services.now();
   const limit = partBytes ?? (await partSizeFor(services));
   const jobs = await services.database.read(selectJobSizes);
