@@ -28,6 +28,17 @@ function inUsersWords(error: unknown) {
   return new AppError(key, {}, { cause: error });
 }
 
+/** Queued first and withdrawn last, so the share is rolled back even if the app is killed in between. */
+async function queueRollback({ shares, database, now }: Services, share: CreatedShare) {
+  try {
+    await database.write((db) => queueRevokes(db, [share], now()));
+  } catch (error) {
+    // A full disk leaves one try. Failing that, the server sweeps the share as abandoned.
+    await shares.remove(share).catch(() => undefined);
+    throw error;
+  }
+}
+
 function keepLink({ database, now }: Services, jobId: string, share: CreatedShare, prepared: PreparedShare) {
   const link: ShareLink = {
     ...share,
@@ -49,13 +60,12 @@ function keepLink({ database, now }: Services, jobId: string, share: CreatedShar
 }
 
 async function publish(services: Services, jobId: string, prepared: PreparedShare, task: TaskOptions) {
-  const { shares, database, now } = services;
+  const { shares } = services;
   const files = prepared.files.map(({ name, size, digest }) => ({ name, size, digest }));
   const share = await shares.create({ report: prepared.report, files });
   sharesUnderWay(services).add(share.id);
   try {
-    // Queued first and withdrawn last, so the share is rolled back even if the app is killed in between.
-    await database.write((db) => queueRevokes(db, [share], now()));
+    await queueRollback(services, share);
     await uploadFiles(shares, share.id, prepared.files, task);
     throwIfCancelled(task.signal);
     return await keepLink(services, jobId, share, prepared);

@@ -10,6 +10,7 @@ import { loadJobContent } from '../documents/loadContent';
 import { planJobDocument } from '../documents/planJobDocument';
 import { printDocument } from '../documents/printDocument';
 import { loadJobRecord } from '../jobRecord';
+import { whenShotsStored } from '../photos/inbox';
 import { recipientImage } from '../photos/recipientImage';
 import type { Folder } from '../ports/files';
 import { loadLocale } from '../preferences';
@@ -48,6 +49,7 @@ const printedPhotos = ({ pages }: DocumentPlan) =>
 /** Makes all that a link holds, without the network. The caller removes `pdfPath` from the cache. */
 export async function prepareShare(services: Services, jobId: string, task: TaskOptions) {
   const { documents, cache } = services.files;
+  await whenShotsStored(services);
   const record = await loadJobRecord(services, jobId);
   const options = await documentOptions(services, record.job);
   const plan = await planJobDocument(services, jobId);
