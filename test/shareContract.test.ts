@@ -1,13 +1,11 @@
 // What the app relies on, held against the real client and server and against the in-memory stand-ins.
 import { SHARE_LIFETIME_MS, SHARE_LIMITS, type CreatedShare } from '@tsuzuri/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createApiClient } from '@/device/api/client';
 import { createGeocoder, createShareService } from '@/device/api/links';
 import type { Geocoder, ShareService } from '@/services/ports/links';
-import { fetchFileSender } from '../dev/links/fetchFileSender';
 import { createMemoryGeocoder, createMemoryShares } from '../dev/links/memory';
-import type { FileSource } from '../dev/links/readFile';
 import { SAMPLE_ADDRESSES } from '../dev/links/sampleAddresses';
+import { appClient, filesInMemory } from '../dev/server/appClient';
 import { sampleShare, type SampleShare } from '../dev/server/sampleShare';
 import { savePoints } from '../server/addresses/savePoints';
 import { listeningServer } from '../server/test/listening';
@@ -22,22 +20,12 @@ interface Subject {
 }
 
 // A file's address is its own content, in hex.
-const files: FileSource = {
-  async openReader(uri) {
-    const bytes = Buffer.from(uri, 'hex');
-    return { size: bytes.length, read: async () => bytes, close: async () => undefined };
-  },
-};
+const bytesAt = (uri: string) => Buffer.from(uri, 'hex');
 
 async function realServer(): Promise<Subject> {
   const { url, clock, context, close } = await listeningServer();
   await savePoints(context.db, SAMPLE_ADDRESSES);
-  let secret: string | null = null;
-  const secrets = {
-    get: async () => secret,
-    set: async (_key: string, value: string) => void (secret = value),
-  };
-  const api = createApiClient({ baseUrl: url, secrets, sendFile: fetchFileSender(files) });
+  const api = appClient(url, bytesAt);
   async function openPdf(share: CreatedShare) {
     const reply = await fetch(`${share.url}/report.pdf`);
     return reply.status === 410 ? null : Buffer.from(await reply.arrayBuffer());
@@ -47,7 +35,7 @@ async function realServer(): Promise<Subject> {
 
 async function standIn(): Promise<Subject> {
   const clock = { now: Date.now() };
-  const shares = createMemoryShares({ files, now: () => clock.now });
+  const shares = createMemoryShares({ files: filesInMemory(bytesAt), now: () => clock.now });
   async function openPdf({ token }: CreatedShare) {
     const pdf = shares.open(token)?.received.get('report.pdf');
     return pdf ? Buffer.from(pdf) : null;

@@ -1,7 +1,7 @@
 import { authorizationOf, createdShareSchema, installSchema } from '@tsuzuri/contract';
 import type { SampleShare } from './sampleShare';
 
-async function succeeded(request: Promise<Response>) {
+export async function succeeded(request: Promise<Response>) {
   const reply = await request;
   if (!reply.ok) throw new Error(`${reply.status} ${await reply.text()}`);
   return reply;
