@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { errorReplySchema } from '@tsuzuri/contract';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 /** Makes `app.swagger()` describe the routes that are added after it, from their own schemas. */
 export async function describeRoutes(app: FastifyInstance) {
@@ -17,7 +18,9 @@ export async function describeRoutes(app: FastifyInstance) {
     transform(route) {
       if (!route.url.startsWith('/v1/')) return jsonSchemaTransform(route);
       const response = { ...(route.schema?.response as object), default: errorReplySchema };
-      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+      // An upload is streamed, so it has no schema for its body.
+      const upload = route.schema?.consumes && { body: z.string().meta({ format: 'binary' }) };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, ...upload, response } });
     },
   });
 }

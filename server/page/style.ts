@@ -14,14 +14,14 @@ footer { padding-bottom: 32px; text-align: center; }
 a { color: var(--steel-ink); }
 a:focus-visible { outline: 3px solid var(--ink); outline-offset: 2px; }
 footer a, nav a { display: inline-block; padding: 12px; }
-h1 { font-size: 1.375rem; line-height: 1.4; letter-spacing: -0.01em; }
+h1 { font-size: 1.375rem; line-height: 1.4; letter-spacing: -0.01em; word-break: keep-all; }
 h2 { padding-left: 10px; border-left: 4px solid var(--steel); font-size: 1.0625rem; line-height: 1.4; }
 h3 { color: var(--steel-ink); font-size: 1rem; }
 .card { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; padding: 16px; background: #fff;
   border: 1px solid var(--line); border-radius: 16px; }
 .lead { padding-top: 22px; background: linear-gradient(var(--steel) 4px, #fff 0); }
-.notice { margin-top: 15vh; padding: 40px 20px; text-align: center; }
-.notice h1 { font-size: 1.1875rem; }
+.notice { margin-top: 15vh; padding: 40px 16px; text-align: center; text-wrap: balance; }
+.notice h1 { font-size: 1.125rem; word-break: normal; }
 .notice h1 span { display: block; margin-bottom: 8px; }
 .quiet, dt, footer { color: var(--muted); font-size: 0.875rem; }
 .written { white-space: pre-wrap; }

@@ -22,8 +22,8 @@ export const POLICY: { heading: Wording; text: Wording }[] = [
   {
     heading: { ja: 'AI清書', en: 'AI polish' },
     text: {
-      ja: '報告書の本文だけを、サーバーを通じて運営者が使用する言語モデルに送ります。写真は送りません。通信が途切れてもクレジットを二重に消費しないよう、清書の結果を一時的に保存します。',
-      en: 'Only the report’s text is sent, through our server, to the language model that we use. Photos are never sent. The result is kept for a short time, so that a dropped connection never costs a second credit.',
+      ja: '報告書の本文だけを、サーバーを通じて運営者が使用する言語モデルに送ります。写真は送りません。通信が途切れてもクレジットを二重に消費しないよう、清書の結果を1日だけ保存します。',
+      en: 'Only the report’s text is sent, through our server, to the language model that we use. Photos are never sent. The result is kept for one day, so that a dropped connection never costs a second credit.',
     },
   },
   {

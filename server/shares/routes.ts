@@ -29,6 +29,7 @@ const uploadRoute: FastifyPluginAsyncZod<ServerContext> = async (app, context) =
       schema: {
         summary: 'Upload one listed file',
         description: 'The body is the bytes of the file. The link opens when the last file has arrived.',
+        consumes: ['image/jpeg', 'image/png', 'application/pdf'],
         params: z.object({ id: z.uuid(), name: shareFileNameSchema }),
         response: noContent,
       },
