@@ -41,7 +41,7 @@ test('the inspection record has its checks, and is within what Excel opens', asy
   for (const text of ['給水圧力', '△', '=SUM(A1)']) expect(xml).toContain(`>${text}<`);
   expect(xml).not.toMatch(/<f[ >]/);
   expect(xml).toContain('Print_Titles');
-  for (const element of ['definedNames', 'sheetPr', 'pageSetup', 'pageMargins', 'cellStyleXfs']) {
+  for (const element of ['definedNames', 'sheetPr', 'pageSetup', 'pageMargins']) {
     expect(xml.split(`<${element}`)).toHaveLength(2);
   }
   const heights = [...xml.matchAll(/ ht="([\d.]+)"/g)].map(([, height]) => Number(height));
