@@ -4,21 +4,33 @@ import { useServices } from '@/contexts/ServicesContext';
 import { printDocument } from '@/services/documents/printDocument';
 import type { DocumentPlan } from '@/types/document';
 import type { PdfSize } from '@/types/preferences';
+import { isAppError } from '@/utils/errors';
 import { useSendReport } from './useSendReport';
 import { useTask } from './useTask';
 
 type Printed = Awaited<ReturnType<typeof printDocument>> & { plan: DocumentPlan; size: PdfSize };
 
+export interface Printable {
+  plan: DocumentPlan;
+  jobIds: string[];
+  /** Printing has found a damaged photo, which a new plan will leave out. */
+  onReplan(): unknown;
+}
+
 /** Prints while the user reads the preview, so that the file's size is known before it is sent. */
-export function usePrintedPdf(plan: DocumentPlan, size: PdfSize | undefined, jobIds: string[]) {
+export function usePrintedPdf({ plan, jobIds, onReplan }: Printable, size: PdfSize | undefined) {
   const { files } = useServices();
   const send = useSendReport();
   const [printed, setPrinted] = useState<Printed>();
   const sharedPath = useRef<string>(null);
-  const task = useTask(
-    async (services, options): Promise<Printed | undefined> =>
-      size && { ...(await printDocument(services, plan, size, options)), plan, size },
-  );
+  const task = useTask(async (services, options): Promise<Printed | undefined> => {
+    if (!size) return undefined;
+    const document = await printDocument(services, plan, size, options).catch((error: unknown) => {
+      if (isAppError(error, 'photos.errors.unreadable') && !options.signal.aborted) onReplan();
+      throw error;
+    });
+    return { ...document, plan, size };
+  });
 
   const print = () => task.run().then((result) => result && setPrinted(result));
   const onNewDocument = useEffectEvent(print);

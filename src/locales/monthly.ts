@@ -12,7 +12,6 @@ export const monthly = {
   jobs: { ja: '案件 {{ticked}} / {{total}}', en: 'Jobs: {{ticked}} of {{total}}' },
   tickAll: { ja: 'すべて選択', en: 'Select all' },
   untickAll: { ja: 'すべて解除', en: 'Clear all' },
-  noJobs: { ja: 'この期間の案件はありません', en: 'No jobs in this period' },
   noJobsHint: { ja: '期間や取引先を変えてお試しください。', en: 'Try other dates, or another client.' },
   noneTicked: { ja: 'PDFに入れる案件を選んでください。', en: 'Tick the jobs to include.' },
   create: { ja: 'PDFを作成', en: 'Create PDF' },

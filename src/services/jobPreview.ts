@@ -4,6 +4,7 @@ import { loadCompany } from './company';
 import { documentOptions } from './documents/documentOptions';
 import { planJobDocument } from './documents/planJobDocument';
 import { loadJobRecord } from './jobRecord';
+import { whenShotsStored } from './photos/inbox';
 import type { Services } from './services';
 
 /** What a report lacks. None of it stops it from being sent. */
@@ -15,6 +16,7 @@ export interface ReportGaps {
 }
 
 export async function loadJobPreview(services: Services, jobId: string) {
+  await whenShotsStored(services);
   const record = await loadJobRecord(services, jobId);
   const plan = await planJobDocument(services, jobId);
   const { layout } = await documentOptions(services, record.job);

@@ -13,6 +13,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Sheet } from '../common/Sheet';
 import { PageList } from '../preview/PageList';
 import { SendBar } from '../preview/SendBar';
+import { UnreadableNotice } from '../preview/UnreadableNotice';
 
 interface Planned {
   plan: DocumentPlan;
@@ -31,6 +32,11 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
   });
   const problem = jobCountProblem(jobs.length);
   const close = () => setPlanned(undefined);
+  async function create() {
+    close();
+    const result = await planning.run();
+    if (result) setPlanned(result);
+  }
 
   if (planning.busy) {
     return (
@@ -46,20 +52,16 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
           message={jobs.length === 0 ? t('monthly.noneTicked') : describeError(t, problem)}
         />
       )}
-      <Button
-        label={t('monthly.create')}
-        icon="documents-outline"
-        disabled={!!problem}
-        onPress={() => planning.run().then((result) => result && setPlanned(result))}
-      />
+      <Button label={t('monthly.create')} icon="documents-outline" disabled={!!problem} onPress={create} />
       {planned && (
         <Sheet
           scroll={false}
           title={t('preview.title')}
           onClose={close}
-          footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} />}
+          footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} onReplan={create} />}
         >
           <PageList plan={planned.plan}>
+            <UnreadableNotice count={planned.plan.unreadablePhotos.length} />
             {planned.recipients.length > 0 && (
               <Notice
                 tone="amber"

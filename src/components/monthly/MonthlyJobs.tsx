@@ -24,7 +24,11 @@ export function MonthlyJobs({ jobs, ticked, onTick }: MonthlyJobsProps) {
   const locale = useLocale();
   if (jobs.length === 0) {
     return (
-      <EmptyState icon="calendar-clear-outline" title={t('monthly.noJobs')} hint={t('monthly.noJobsHint')} />
+      <EmptyState
+        icon="calendar-clear-outline"
+        title={t('documents.errors.noJobs')}
+        hint={t('monthly.noJobsHint')}
+      />
     );
   }
   const allTicked = ticked.length === jobs.length;

@@ -13,11 +13,19 @@ import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
 import { ProPill } from '../common/ProPill';
 import { Sheet } from '../common/Sheet';
+import { UnreadableNotice } from './UnreadableNotice';
 
 const EXPORTS = ['ledger', 'inspection', 'photos'] as const;
 type Export = (typeof EXPORTS)[number];
 
-export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void }) {
+interface ExportSheetProps {
+  jobId: string;
+  /** How many photos every export will leave out. */
+  unreadable: number;
+  onClose(): void;
+}
+
+export function ExportSheet({ jobId, unreadable, onClose }: ExportSheetProps) {
   const t = useT();
   const pro = usePro();
   const router = useRouter();
@@ -43,6 +51,7 @@ export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void
   }
   return (
     <Sheet title={t('preview.exports.title')} onClose={onClose}>
+      <UnreadableNotice count={unreadable} />
       {!!make.error && <Notice tone="red" message={make.error} />}
       {make.busy ? (
         <ProgressBar label={t('preview.exports.making')} fraction={make.fraction} onCancel={make.cancel} />

@@ -10,7 +10,7 @@ import { EnlargedPage } from './EnlargedPage';
 import { PreviewPage } from './PreviewPage';
 
 /** Only the pages near the screen are drawn, since each is a web view with its photos inlined. */
-export function PageList({ plan, children }: { plan: DocumentPlan; children?: ReactNode }) {
+export function PageList({ plan, children }: { plan: DocumentPlan; children: ReactNode }) {
   const t = useT();
   const [enlarged, setEnlarged] = useState<number | null>(null);
   return (
@@ -21,7 +21,7 @@ export function PageList({ plan, children }: { plan: DocumentPlan; children?: Re
         maxToRenderPerBatch={1}
         windowSize={3}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
         renderItem={({ index }) => (
           <Tappable aria-label={t('preview.enlarge', { page: index + 1 })} onPress={() => setEnlarged(index)}>
             <PreviewPage plan={plan} index={index} />

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { usePreferences } from '@/hooks/usePreferences';
-import { usePrintedPdf } from '@/hooks/usePrintedPdf';
+import { usePrintedPdf, type Printable } from '@/hooks/usePrintedPdf';
 import { useT } from '@/hooks/useT';
-import type { DocumentPlan } from '@/types/document';
 import { formatBytes } from '@/utils/bytes';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -15,9 +14,7 @@ import { Tappable } from '../common/Tappable';
 import { Txt } from '../common/Txt';
 import { SizeSheet } from './SizeSheet';
 
-interface SendBarProps {
-  plan: DocumentPlan;
-  jobIds: string[];
+interface SendBarProps extends Printable {
   /** True while a newer plan is on its way, so that the old file can't be sent. */
   outdated?: boolean;
   /** Given for a long document, whose printing then shows a progress bar with Cancel. */
@@ -25,10 +22,10 @@ interface SendBarProps {
 }
 
 /** Prints the plan, shows how large the file is, and shares it. */
-export function SendBar({ plan, jobIds, outdated, onCancel }: SendBarProps) {
+export function SendBar({ outdated, onCancel, ...printable }: SendBarProps) {
   const t = useT();
   const size = usePreferences().data?.pdfSize;
-  const { file, fraction, error, retry, share } = usePrintedPdf(plan, size, jobIds);
+  const { file, fraction, error, retry, share } = usePrintedPdf(printable, size);
   const [choosingSize, setChoosingSize] = useState(false);
   const printing = !file && !error;
 

@@ -6,6 +6,7 @@ import type { Signature } from '@/types/findings';
 import { AppError } from '@/utils/errors';
 import { requiredText, validate } from '@/utils/validation';
 import { loadJobRecord } from '../jobRecord';
+import { whenShotsStored } from '../photos/inbox';
 import type { Services } from '../services';
 
 export const signerSchema = z.object({
@@ -26,6 +27,7 @@ export async function saveSignature(services: Services, input: SignatureInput): 
   const { signerName } = validate(signerSchema, input);
   if (!input.png?.length) throw new AppError('signature.errors.emptyPad');
 
+  await whenShotsStored(services);
   const record = await loadJobRecord(services, input.jobId);
   const signature: Signature = {
     jobId: input.jobId,

@@ -35,7 +35,9 @@ export default function PreviewScreen() {
           onPress={() => setSheet('exports')}
         />
       }
-      footer={plan && <SendBar plan={plan} jobIds={[jobId]} outdated={query.isFetching} />}
+      footer={
+        plan && <SendBar plan={plan} jobIds={[jobId]} outdated={query.isFetching} onReplan={query.refetch} />
+      }
     >
       <Loaded query={query} skeleton={<PaddedSkeleton />}>
         {(preview) => (
@@ -45,7 +47,9 @@ export default function PreviewScreen() {
           </PageList>
         )}
       </Loaded>
-      {sheet === 'exports' && <ExportSheet jobId={jobId} onClose={closeSheet} />}
+      {sheet === 'exports' && (
+        <ExportSheet jobId={jobId} unreadable={plan?.unreadablePhotos.length ?? 0} onClose={closeSheet} />
+      )}
       {sheet === 'tradeName' && <TradeNameSheet onClose={closeSheet} />}
     </Screen>
   );
