@@ -17,11 +17,11 @@ export interface PartSource {
 export function usePartSaving({ writeNext, onSaved }: PartSource) {
   const t = useT();
   const ask = useAsk();
-  const [dismissedPath, setDismissedPath] = useState<string | null>(null);
+  const [unsaved, setUnsaved] = useState<{ path: string; dismissed: boolean }>();
 
   const writing = useTask(async (services, task) =>
-    dismissedPath && (await services.files.cache.size(dismissedPath))
-      ? dismissedPath
+    unsaved && (await services.files.cache.size(unsaved.path))
+      ? unsaved.path
       : (await writeNext(services, task)).path,
   );
   const askIfSaved = () =>
@@ -32,8 +32,9 @@ export function usePartSaving({ writeNext, onSaved }: PartSource) {
       cancel: t('backup.parts.no'),
     });
   const offering = useAction(async (services, path: string) => {
+    setUnsaved({ path, dismissed: false });
     const saved = await shareOutboxFile(services, { path, mimeType: ZIP_MIME_TYPE }, askIfSaved);
-    setDismissedPath(saved ? null : path);
+    setUnsaved(saved ? undefined : { path, dismissed: true });
     if (saved) await onSaved(services);
   });
 
@@ -41,5 +42,5 @@ export function usePartSaving({ writeNext, onSaved }: PartSource) {
     const path = await writing.run();
     if (path) await offering.run(path);
   }
-  return { save, writing, dismissed: dismissedPath !== null };
+  return { save, writing, dismissed: unsaved?.dismissed ?? false };
 }

@@ -1,6 +1,7 @@
 import { BACKUP_RESUMABLE_FOR_MS } from '@/constants/storage';
 import { savePreferences } from '../preferences';
 import type { Services } from '../services';
+import { readNote } from '../storage/readNote';
 import { backupPlanSchema, planBackup, type BackupPlan } from './planBackup';
 
 // Ten parts take a while to upload, and the system may close the app meanwhile.
@@ -10,11 +11,8 @@ export const forgetBackupProgress = ({ files }: Services) => files.documents.rem
 
 /** The backup that is under way, or else a new one. */
 export async function currentBackup(services: Services): Promise<BackupPlan> {
-  const { documents } = services.files;
-  if ((await documents.size(PROGRESS_FILE)) !== null) {
-    const { data } = backupPlanSchema.safeParse(JSON.parse(await documents.readText(PROGRESS_FILE)));
-    if (data && services.now() - data.createdAt < BACKUP_RESUMABLE_FOR_MS) return data;
-  }
+  const begun = await readNote(services.files.documents, PROGRESS_FILE, backupPlanSchema);
+  if (begun && services.now() - begun.createdAt < BACKUP_RESUMABLE_FOR_MS) return begun;
   return planBackup(services);
 }
 

@@ -2,6 +2,8 @@ import { strToU8 } from 'fflate';
 import { selectSettingsRows } from '@/db/backup';
 import { selectJobRecord } from '@/db/jobRecord';
 import { translator } from '@/locales';
+import { sectionLabel } from '@/report/jobLabels';
+import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
 import type { TaskOptions } from '@/types/task';
 import { digestOf } from '@/utils/digest';
@@ -77,9 +79,18 @@ async function packJob(packing: Packing, { jobId, firstId, endId }: JobSlice): P
   const folder = jobFolderName(job, locale);
   const photos = record.photos.filter(({ id }) => (!firstId || id >= firstId) && (!endId || id < endId));
   const damaged = new Set((await findUnreadablePhotos(services, photos)).map(({ id }) => id));
+  const labels = new Map(
+    job.sections.map((section) => [section.key, sectionLabel(section, locale.language)]),
+  );
+  const nameOf = (photo: Photo) =>
+    photoFileName({
+      number: record.photos.indexOf(photo) + 1,
+      area: photo.area,
+      section: labels.get(photo.section) ?? '',
+    });
   const photoFiles = photos.map((photo) => ({
     path: photo.filePath,
-    name: `${folder}/${photoFileName(job, photo, record.photos.indexOf(photo) + 1, locale)}`,
+    name: `${folder}/${nameOf(photo)}`,
     madeAt: photo.takenAt,
     damaged: damaged.has(photo.id),
   }));
