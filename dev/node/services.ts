@@ -37,6 +37,7 @@ export function createNodeServices({
   return {
     ...system,
     ...server,
+    serverUrl: 'https://tsuzuri.invalid',
     billing: createStandInBilling(overrides.credits ?? server.credits),
     database: createDatabase(async () => (connection ??= openNodeConnection(databaseFile))),
     files,

@@ -1,0 +1,20 @@
+import type { ExpoConfig } from 'expo/config';
+import app from '../app.json';
+
+const { name, slug, scheme, version, backgroundColor, experiments } = app.expo;
+
+export default {
+  name,
+  slug,
+  scheme,
+  version,
+  backgroundColor,
+  experiments,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  extra: {
+    serverPort: Number(process.env.PORT ?? 8787),
+    printerPort: Number(process.env.PRINTER_PORT ?? 8788),
+  },
+} satisfies ExpoConfig;

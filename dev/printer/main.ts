@@ -1,0 +1,13 @@
+import config from '../app.config';
+import { startDevPrinter } from './start';
+
+startDevPrinter(config.extra.printerPort).then(
+  ({ url, close }) => {
+    console.log(`Dev printer on ${url}`);
+    process.once('SIGTERM', close);
+  },
+  (error: Error) => {
+    console.error(`The dev printer did not start, so no PDF can be made: ${error.message}`);
+    process.exitCode = 1;
+  },
+);

@@ -1,0 +1,22 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import type { Network } from '@/services/ports/system';
+
+// Where the phone doesn't know yet, trying a call tells more than refusing it.
+const isOnline = ({ isConnected }: NetInfoState) => isConnected !== false;
+
+export function createNetwork(): Network {
+  // On iOS the library would otherwise call a Google host every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    isOnline: async () => isOnline(await NetInfo.fetch()),
+    onChange(listener) {
+      // The library also reports each change of signal strength.
+      let last: boolean | undefined;
+      return NetInfo.addEventListener((state) => {
+        if (isOnline(state) === last) return;
+        last = isOnline(state);
+        listener(last);
+      });
+    },
+  };
+}
