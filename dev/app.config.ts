@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import app from '../app.json';
 
@@ -12,7 +13,7 @@ export default {
   experiments,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single', favicon: join(__dirname, '../assets/images/favicon.png') },
   extra: {
     serverPort: Number(process.env.PORT ?? 8787),
     printerPort: Number(process.env.PRINTER_PORT ?? 8788),

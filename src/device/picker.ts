@@ -8,10 +8,9 @@ export const picker: Picker = {
       mediaTypes: 'images',
       allowsMultipleSelection: multiple,
       orderedSelection: true,
-      // At full quality the bytes are copied as they are, with the capture time in their EXIF.
+      // With these two the file is copied as it is, undecoded, with the capture time in its EXIF.
       quality: 1,
-      // iOS then hands over a JPEG in place of HEIC.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
     return (assets ?? []).map(({ uri, fileName }) => ({
       uri,

@@ -12,7 +12,8 @@ export async function connectSqlite(): Promise<SqlConnection> {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // After a failed step, finalizing fails too, and would hide the error that names the cause.
+        await statement.finalizeAsync().catch(() => undefined);
       }
     },
   };

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import type { TextProps } from 'react-native';
+
+/** Resolves when nothing has been added or removed for a moment, and every picture is decoded. */
+export const settle = (page: Page, quietMs: number) =>
+  page.evaluate(async (milliseconds) => {
+    let changed = true;
+    const observer = new MutationObserver(() => (changed = true));
+    observer.observe(document.body, { childList: true, subtree: true });
+    while (changed) {
+      changed = false;
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, milliseconds)));
+    }
+    observer.disconnect();
+    const eager = [...document.images].map((image) => Object.assign(image, { loading: 'eager' }));
+    await Promise.allSettled([document.fonts.ready, ...eager.map((image) => image.decode())]);
+  }, quietMs);
+
+/** How much taller the window must be for nothing in it to need scrolling. */
+export const hiddenHeight = (page: Page) =>
+  page.evaluate(() => {
+    const scrollers = [...document.querySelectorAll('div')].filter(
+      (view) => getComputedStyle(view).overflowY === 'auto',
+    );
+    return Math.max(
+      ...[document.documentElement, ...scrollers].map((view) => view.scrollHeight - view.clientHeight),
+    );
+  });
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: TextProps | null;
+}
+
+/** Doubles all text as a phone's setting would. A browser has no such setting, and drops each text's own limit. */
+export const enlargeText = (page: Page) =>
+  page.evaluate(() => {
+    function limitOf(fiber: Fiber | null, depth: number): number {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber?.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      return maxFontSizeMultiplier ?? (fiber && depth > 0 ? limitOf(fiber.return, depth - 1) : 2);
+    }
+    for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
+      const fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      const scale = Math.min(2, limitOf(fiber, 3));
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      text.style.fontSize = `calc(${fontSize} * ${scale})`;
+      if (lineHeight !== 'normal') text.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  });
