@@ -3,6 +3,7 @@ import { loadJobRecord } from '@/services/jobRecord';
 import { updateJob } from '@/services/jobs/updateJob';
 import { acceptPolish } from '@/services/polish/acceptPolish';
 import { discardPolish, loadPolish, needsCredits, requestPolish } from '@/services/polish/requestPolish';
+import { refreshEntitlement } from '@/services/purchases/entitlement';
 import { buyProduct } from '@/services/purchases/purchase';
 import { syncPurchases } from '@/services/purchases/sync';
 import { customerOf } from './customer';
@@ -48,6 +49,13 @@ test.each([
 ])('a draft that is %s is explained, and not sent', async (problem, draft) => {
   const { taro, jobId } = await withTenCredits(draft);
   await expect(requestPolish(taro.app, jobId)).rejects.toThrow(`polish.errors.${problem}`);
+});
+
+test('after a failure the app shows the whole balance, even if it looked while the model worked', async () => {
+  const { taro, jobId } = await withTenCredits();
+  server.model.answer = () => refreshEntitlement(taro.app).then(() => ({ status: 500, body: {} }));
+  await expect(requestPolish(taro.app, jobId)).rejects.toThrow('polish.errors.failed');
+  expect((await taro.shown()).credits).toBe(10);
 });
 
 test('a lost reply is asked for again at once, and charged once', async () => {

@@ -36,10 +36,13 @@ export async function needsCredits(services: Services, jobId: string) {
 }
 
 /** Stores the result and the new balance together. False when there was no credit. */
-async function send({ credits, database, now }: Services, jobId: string, polish: Polish) {
+async function send(services: Services, jobId: string, polish: Polish) {
+  const { credits, database, now } = services;
   const ask = () => credits.polish(polish.draft, polish.requestKey);
-  const reply = await ask().catch((error) => {
+  const reply = await ask().catch(async (error) => {
     if (isAppError(error, 'polish.errors.noReply')) return ask();
+    // A balance that was cached while the model worked lacks the credit that has now come back.
+    if (isAppError(error, 'polish.errors.failed')) await refreshEntitlement(services).catch(() => undefined);
     throw error;
   });
   if (!reply) return false;
