@@ -2,7 +2,7 @@ import type { Messages } from './define';
 
 export const about = {
   title: { ja: 'このアプリについて', en: 'About' },
-  summary: { ja: 'バージョン、データの扱い、ライセンス', en: 'Version, your data, licences' },
+  summary: { ja: 'データの扱い、ライセンス', en: 'Version, your data, licences' },
   version: { ja: 'バージョン {{version}}', en: 'Version {{version}}' },
   leaving: {
     title: { ja: '端末の外に出るもの', en: 'What leaves this phone' },
@@ -10,6 +10,7 @@ export const about = {
       ja: '写真と報告書は、この端末の中に保存されます。広告や利用状況の収集はありません。当方のサーバーと通信するのは次のときだけで、無作為に作った端末の番号を添えます。',
       en: 'Photos and reports stay on this phone, and there are no adverts or analytics. The app talks to our server only in these cases, under a random number for this install.',
     },
+    policy: { ja: 'プライバシーポリシー', en: 'Privacy policy' },
     link: { ja: 'リンクで共有するとき', en: 'When you share a link' },
     linkDetail: {
       ja: '報告書に載る写真・文章・サイン・印影とPDFを送ります。位置情報は含みません。30日後、またはリンクを無効にしたときに削除されます。',

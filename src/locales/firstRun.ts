@@ -8,21 +8,21 @@ export const firstRun = {
   shoot: {
     title: { ja: '撮るだけで、報告書に', en: 'Shoot it, and it’s a report' },
     text: {
-      ja: '作業前と作業後を撮ると、写真が区分ごとに並びます。電波のない現場でも使えます。',
+      ja: '作業の前後を撮れば、写真が自動で並びます。\n電波のない現場でも使えます。',
       en: 'Take the befores and afters, and they fall into place. It all works with no signal.',
     },
   },
   send: {
     title: { ja: 'その場でサイン、すぐ送付', en: 'Signed and sent from the site' },
     text: {
-      ja: 'お客様のサインをもらったら、PDFかリンクで送れます。受け取る側にアプリは要りません。',
+      ja: 'サインをもらって、PDFかリンクで送付。\n受け取る側にアプリは要りません。',
       en: 'Get the customer’s signature, then send a PDF or a link. They need no app to open it.',
     },
   },
   seal: {
     title: { ja: '屋号から印影を作ります', en: 'Your name, as a seal' },
     text: {
-      ja: '報告書に自動で押されます。あとから設定で変更できます。',
+      ja: '報告書に自動で押されます。\nあとから設定で変更できます。',
       en: 'It is stamped on every report. You can change it later in Settings.',
     },
   },

@@ -13,13 +13,13 @@ export const settings = {
     businessName: { ja: '正式名称（任意）', en: 'Full business name (optional)' },
     businessNameExample: { ja: '例：有限会社 山田工務店', en: 'e.g. Yamada Builders Ltd.' },
     businessNameHint: {
-      ja: '報告書の発行者欄に、屋号の代わりに載ります。',
+      ja: '報告書では屋号の代わりに載ります。',
       en: 'If given, reports name you by it.',
     },
     info: { ja: '所在地・連絡先', en: 'Company info' },
     infoExample: { ja: '住所、電話番号、許可番号など', en: 'Address, phone, licence number' },
     infoHint: {
-      ja: 'Proでは、ロゴと一緒にヘッダーと表紙に載ります。',
+      ja: 'Proではヘッダーと表紙に載ります。',
       en: 'With Pro, printed with your logo in the header and on the cover.',
     },
     logo: { ja: 'ロゴ', en: 'Logo' },
