@@ -4,6 +4,7 @@ import { editPhotos } from '@/services/photos/editPhotos';
 import { rememberPhrase } from '@/services/phrases';
 import type { Photo } from '@/types/photo';
 import { describeError } from '@/utils/errors';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useT } from './useT';
 
 /**
@@ -16,6 +17,7 @@ export function useCaption({ id, caption }: Photo) {
   const [typed, setTyped] = useState<Record<string, string>>({});
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const unremembered = useRef('');
+  useLeaveGuard(Object.values(errors).some(Boolean));
 
   useEffect(
     () => () => {

@@ -1,18 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { originalUri } from '@/services/photos/copies';
-import { thumbnailPath } from '@/services/photos/thumbnail';
+import { thumbnailUri } from '@/services/photos/thumbnail';
 import type { Photo } from '@/types/photo';
 import { useStored } from './useStored';
 
 export function useThumbnailUri(photo: Photo) {
   // A list under the markup screen would otherwise have the marks burned in again after every stroke.
   const enabled = useIsFocused();
-  return useStored(
-    ['thumbnail', photo.id, photo.marks],
-    [],
-    async (services) => services.files.cache.uri(await thumbnailPath(services, photo)),
-    { enabled },
-  );
+  return useStored(['thumbnail', photo.id, photo.marks], [], (services) => thumbnailUri(services, photo), {
+    enabled,
+  });
 }
 
 /** The stored photo at full size, without its marks. */

@@ -25,11 +25,9 @@ export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
   useFocusEffect(useCallback(() => setWalk((last) => ({ ...last, shotIds: [] })), []));
 
   const section = sectionOf(job, { section: sectionKey });
-  const befores =
-    section?.phase === 'after'
-      ? photosInPhase(job, job.photos, 'before').filter((photo) => !photo.excluded)
-      : [];
-  const { waiting, target } = nextMatch(job, befores.length > 0 ? job.photos : [], walk);
+  const matching =
+    section?.phase === 'after' && photosInPhase(job, job.photos, 'before').some((photo) => !photo.excluded);
+  const { waiting, target } = nextMatch(job, matching ? job.photos : [], walk);
   const details = {
     jobId: job.jobId,
     section: section?.key ?? sectionKey,
@@ -39,8 +37,7 @@ export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
   /** On the walk, an area leads to its first before that still waits. */
   function setArea(area: string) {
     setOwnArea(area);
-    if (befores.length > 0)
-      setWalk({ ...walk, chosenId: waiting.find((photo) => photo.area === area)?.id ?? null });
+    if (matching) setWalk({ ...walk, chosenId: waiting.find((photo) => photo.area === area)?.id ?? null });
   }
 
   async function take(shoot: (details: PhotoDetails) => Promise<boolean>) {
@@ -52,7 +49,7 @@ export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
 
   return {
     ...details,
-    befores,
+    matching,
     waiting,
     target,
     take,

@@ -17,9 +17,10 @@ export const photos = {
     importTo: { ja: '{{section}}に写真を取り込む', en: 'Import pictures to {{section}}' },
     matchAfters: {
       ja: '同じ構図で撮影（残り{{count}}枚）',
-      en: 'Take {{count}} matching photos',
-      one: 'Take 1 matching photo',
+      en: 'Take {{count}} after photos',
+      one: 'Take 1 after photo',
     },
+    showAll: { ja: '{{count}}枚すべて表示', en: 'Show all {{count}} photos' },
     pairNumber: { ja: 'ペア{{number}}', en: 'Pair {{number}}' },
   },
   importing: {
@@ -111,7 +112,7 @@ export const photos = {
       arrow: { ja: '指したい所に向かってなぞります。', en: 'Drag towards what you want to point at.' },
       freehand: { ja: '指で自由に書けます。', en: 'Draw freehand with your finger.' },
       mask: {
-        ja: '顔や表札を斜めになぞります。隠した部分は相手に届きません。',
+        ja: '顔や表札を斜めになぞります。\n隠した部分は相手に届きません。',
         en: 'Drag across a face or name plate. What it covers is never sent.',
       },
       adjust: {

@@ -11,10 +11,11 @@ import { useShotPlan } from '@/hooks/useShotPlan';
 import { useShutter } from '@/hooks/useShutter';
 import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import type { ViewfinderHandle, ViewfinderState } from '@/services/ports/views';
+import type { Size } from '@/types/document';
 import { thump } from '../common/haptics';
 import { layout } from '../common/layout';
-import { Stage } from '../photos/Stage';
 import { LowSpaceNotice } from '../storage/LowSpaceNotice';
+import { CameraStage } from './CameraStage';
 import { CameraTopBar } from './CameraTopBar';
 import { CameraTrouble } from './CameraTrouble';
 import { Ghost } from './Ghost';
@@ -45,41 +46,50 @@ export function Camera({ job, firstSection }: { job: JobPhotos; firstSection?: s
   }
 
   const inTrouble = state === 'denied' || state === 'unavailable';
+  const overlays = (stage: Size) => (
+    <>
+      <Ghost photo={plan.target} stage={stage}>
+        <ShutterBlink presses={presses} />
+        <ZoomControl zoom={zoom} onChange={setZoom} />
+      </Ghost>
+      <View style={styles.notice}>
+        <LowSpaceNotice />
+      </View>
+    </>
+  );
   return (
     <>
       {focused && !inTrouble && <StatusBar style="light" />}
-      {/* Hidden and not removed: the viewfinder is what notices that permission has been given. */}
-      <SafeAreaView style={[styles.darkroom, inTrouble && styles.hidden]}>
-        <CameraTopBar plan={plan} lights={lights} onLights={setLights} />
-        <Stage>
+      <SafeAreaView style={styles.darkroom}>
+        {!inTrouble && <CameraTopBar plan={plan} lights={lights} onLights={setLights} />}
+        <CameraStage>
           {(stage) => (
             <>
               {focused && state !== 'unavailable' && (
                 <Viewfinder ref={viewfinder} {...lights} zoom={zoom} onState={setState} />
               )}
-              <Ghost photo={plan.target} stage={stage}>
-                <ShutterBlink presses={presses} />
-                <ZoomControl zoom={zoom} onChange={setZoom} />
-              </Ghost>
-              <View style={styles.notice}>
-                <LowSpaceNotice />
-              </View>
+              {!inTrouble && overlays(stage)}
             </>
           )}
-        </Stage>
-        <View style={[layout.readable, styles.controls]}>
-          {plan.befores.length > 0 && <MatchBar job={job} plan={plan} />}
-          <SectionSelector job={job} value={plan.section} onChange={plan.setSection} />
-          <ShutterRow job={job} ready={state === 'ready'} saving={shutter.saving} onShoot={shoot} />
-        </View>
+        </CameraStage>
+        {!inTrouble && (
+          <View style={[layout.readable, styles.controls]}>
+            {plan.matching && <MatchBar job={job} plan={plan} />}
+            <SectionSelector job={job} value={plan.section} onChange={plan.setSection} />
+            <ShutterRow job={job} ready={state === 'ready'} saving={shutter.saving} onShoot={shoot} />
+          </View>
+        )}
       </SafeAreaView>
+      {/* The viewfinder stays laid out underneath, since it is what notices that permission has been given. */}
       {inTrouble && (
-        <CameraTrouble
-          state={state}
-          jobId={job.jobId}
-          section={plan.section}
-          onRetry={() => setState('starting')}
-        />
+        <View style={StyleSheet.absoluteFill}>
+          <CameraTrouble
+            state={state}
+            jobId={job.jobId}
+            section={plan.section}
+            onRetry={() => setState('starting')}
+          />
+        </View>
       )}
     </>
   );
@@ -97,7 +107,6 @@ function useSignatureWarning(jobId: string) {
 
 const styles = StyleSheet.create({
   darkroom: { flex: 1, backgroundColor: palette.darkroom },
-  hidden: { display: 'none' },
   notice: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
   controls: { gap: space.sm, paddingTop: space.sm, paddingBottom: 12 },
 });

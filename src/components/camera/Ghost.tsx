@@ -44,9 +44,7 @@ export function Ghost({ photo, stage, children }: GhostProps) {
         <View style={[layout.row, styles.buttons]}>
           <Button
             variant="dark"
-            icon="contrast"
-            label={`${percent}%`}
-            aria-label={t('camera.matching.ghost', { percent })}
+            label={t('camera.matching.ghost', { percent })}
             onPress={() => setPercent(percent < PERCENT.most ? percent + PERCENT.step : 0)}
           />
           {sideways && (

@@ -8,11 +8,10 @@ import type { Translate } from '@/locales';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { layout } from '../common/layout';
-import { Sheet } from '../common/Sheet';
 import { Tappable } from '../common/Tappable';
 import { Txt } from '../common/Txt';
-import { PhotoStrip } from '../photos/PhotoStrip';
 import { PhotoThumb } from '../photos/PhotoThumb';
+import { MatchSheet } from './MatchSheet';
 
 function describeWalk(t: Translate, { target, waiting }: ShotPlan) {
   if (!target) {
@@ -33,10 +32,6 @@ export function MatchBar({ job, plan }: { job: JobPhotos; plan: ShotPlan }) {
   const [choosing, setChoosing] = useState(false);
   const { title, detail } = describeWalk(t, plan);
   const complete = plan.waiting.length === 0;
-  const choose = (id: string | null) => {
-    setChoosing(false);
-    plan.choose(id);
-  };
   return (
     <View style={[layout.row, styles.bar]}>
       <Tappable
@@ -72,16 +67,12 @@ export function MatchBar({ job, plan }: { job: JobPhotos; plan: ShotPlan }) {
         />
       )}
       {choosing && (
-        <Sheet title={t('camera.matching.choose')} onClose={() => setChoosing(false)}>
-          <PhotoStrip
-            label={t('camera.matching.choose')}
-            noneLabel={t('photos.detail.noPair')}
-            job={job}
-            photos={plan.befores}
-            value={plan.target?.id ?? null}
-            onChange={choose}
-          />
-        </Sheet>
+        <MatchSheet
+          job={job}
+          value={plan.target?.id}
+          onPick={plan.choose}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </View>
   );

@@ -57,6 +57,7 @@ function Captioning({ job, cursor }: { job: JobPhotos; cursor: PhotoCursor }) {
           autoFocus
           returnKeyType="next"
           submitBehavior="submit"
+          // The same, by the only name that react-native-web knows.
           blurOnSubmit={false}
           onSubmitEditing={moveOn}
         />

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useImportPictures } from '@/hooks/useImportPictures';
@@ -25,12 +25,21 @@ export function JobPhotoList({ jobId, ...surroundings }: Surroundings & { jobId:
 }
 
 function Sections({ job, header, footer }: Surroundings & { job: JobPhotos }) {
-  const grid = usePhotoGrid(job);
+  // Long sections start folded, so that the notes and the signature are never sixty photos away.
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const grid = usePhotoGrid(job, ({ key }) => !unfolded.includes(key));
   const importing = useImportPictures(job.jobId);
   return (
     <FlashList
       {...grid}
-      renderItem={({ item }) => <SectionCardRow job={job} row={item} onImport={importing.run} />}
+      renderItem={({ item }) => (
+        <SectionCardRow
+          job={job}
+          row={item}
+          onImport={importing.run}
+          onUnfold={(key) => setUnfolded([...unfolded, key])}
+        />
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

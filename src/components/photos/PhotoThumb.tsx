@@ -42,8 +42,8 @@ export function PhotoThumb({ photo, size }: PhotoThumbProps) {
   }
   return (
     <View style={[...square]}>
-      {error && <Icon name="image-outline" color={palette.muted} />}
-      {!!uri && !error && (
+      {!uri && <Icon name="image-outline" color={palette.faint} />}
+      {!!uri && (
         <Image
           source={uri}
           recyclingKey={`${uri} ${dataUpdatedAt}`}

@@ -8,7 +8,6 @@ import type { Services } from '../services';
 import { capturePhoto } from './capturePhoto';
 import { deletePhotos } from './deletePhotos';
 import { finishInbox, whenShotsStored } from './inbox';
-import { rotateLatestShot } from './latestShot';
 
 const DISK_FULL = new Error('ENOSPC: no space left on device');
 

@@ -29,8 +29,12 @@ export const hasFailedToDecode = (services: Services, photo: Photo) =>
 export const hasWholeFile = async ({ files }: Services, photo: Photo) =>
   (await files.documents.size(photo.filePath)) === photo.byteSize;
 
-export async function originalUri(services: Services, photo: Photo): Promise<string> {
+export async function requireWholeFile(services: Services, photo: Photo) {
   if (!(await hasWholeFile(services, photo))) throw new AppError('photos.errors.unreadable');
+}
+
+export async function originalUri(services: Services, photo: Photo): Promise<string> {
+  await requireWholeFile(services, photo);
   return services.files.documents.uri(photo.filePath);
 }
 

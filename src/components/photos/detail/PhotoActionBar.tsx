@@ -2,20 +2,17 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
+import { useOriginalUri } from '@/hooks/usePhotoUri';
 import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
 import { Button } from '../../common/Button';
 import { layout } from '../../common/layout';
 
-export function PhotoActionBar({
-  photo: { id, jobId },
-  isOnlyPhoto,
-}: {
-  photo: Photo;
-  isOnlyPhoto: boolean;
-}) {
+export function PhotoActionBar({ photo, isOnlyPhoto }: { photo: Photo; isOnlyPhoto: boolean }) {
+  const { id, jobId } = photo;
   const t = useT();
+  const damaged = useOriginalUri(photo).isError;
   const router = useRouter();
   const goBack = useGoBack();
   const actions = usePhotoActions(jobId);
@@ -30,8 +27,20 @@ export function PhotoActionBar({
   const tool = { stacked: true, variant: 'tinted', style: layout.fill } as const;
   return (
     <View style={layout.row}>
-      <Button {...tool} icon="refresh" label={t('photos.rotate')} onPress={() => actions.rotate(id)} />
-      <Button {...tool} icon="brush-outline" label={t('photos.markup.title')} onPress={markUp} />
+      <Button
+        {...tool}
+        icon="refresh"
+        disabled={damaged}
+        label={t('photos.rotate')}
+        onPress={() => actions.rotate(id)}
+      />
+      <Button
+        {...tool}
+        icon="brush-outline"
+        disabled={damaged}
+        label={t('photos.markup.title')}
+        onPress={markUp}
+      />
       <Button {...tool} variant="danger" icon="trash-outline" label={t('common.delete')} onPress={remove} />
     </View>
   );

@@ -47,23 +47,27 @@ export function useSwipeAndZoom({ index, count, frame, shown, onTurn }: Pages) {
   };
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet';
     view.set(zoomedAt(view.get().scale * scaleChange, focalX, focalY));
   });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(24)
     .onEnd(({ x, y }) => {
+      'worklet';
       view.set(withTiming(zoomedAt(view.get().scale > 1 ? 1 : DOUBLE_TAP_ZOOM, x, y)));
     });
   const drag = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) => {
+      'worklet';
       const { scale, x, y } = view.get();
       if (scale > 1) view.set(within(scale, x + changeX, y + changeY));
       else if (numberOfPointers === 1)
         position.set(clamp(position.get() - changeX / frame.width, -0.15, count - 0.85));
     })
     .onEnd(({ velocityX }) => {
+      'worklet';
       const dragged = position.get() - index;
       const reach = dragged - (velocityX * COAST_SECONDS) / frame.width;
       const turns = dragged !== 0 && view.get().scale === 1 && Math.abs(reach) > TURNING_FRACTION;

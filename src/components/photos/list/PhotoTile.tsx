@@ -31,7 +31,7 @@ export function PhotoTile({ photo, name, pairNumber, chosen, onPress, onLongPres
       onPress={() => onPress(photo)}
       onLongPress={onLongPress && (() => onLongPress(photo))}
     >
-      <View style={styles.picture}>
+      <View>
         <View style={photo.excluded && styles.faded}>
           <PhotoThumb photo={photo} />
         </View>
@@ -42,15 +42,19 @@ export function PhotoTile({ photo, name, pairNumber, chosen, onPress, onLongPres
         )}
         {chosen !== undefined && <ChosenMark chosen={chosen} />}
       </View>
-      {!!photo.area && (
-        <Txt variant="tag" color={palette.steelInk} numberOfLines={1}>
-          {photo.area}
-        </Txt>
-      )}
-      {!!photo.caption && (
-        <Txt variant="tag" numberOfLines={2} style={styles.caption}>
-          {photo.caption}
-        </Txt>
+      {!!(photo.area || photo.caption) && (
+        <View style={styles.words}>
+          {!!photo.area && (
+            <Txt variant="tag" color={palette.steelInk} numberOfLines={1}>
+              {photo.area}
+            </Txt>
+          )}
+          {!!photo.caption && (
+            <Txt variant="tag" numberOfLines={2} style={styles.caption}>
+              {photo.caption}
+            </Txt>
+          )}
+        </View>
       )}
     </Tappable>
   );
@@ -69,7 +73,7 @@ function Badge({ icon, label }: { icon: IconName; label: string }) {
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  picture: { marginBottom: space.xs },
+  words: { paddingVertical: space.xs },
   faded: { opacity: 0.4 },
   caption: { fontWeight: '400' },
   badge: {

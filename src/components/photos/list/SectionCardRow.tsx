@@ -16,10 +16,11 @@ interface SectionCardRowProps {
   job: JobPhotos;
   row: GridRow;
   onImport(section: string): unknown;
+  onUnfold(section: string): void;
 }
 
 /** One slice of a section's card. The card is cut into rows so that only those on screen exist. */
-export function SectionCardRow({ job, row, onImport }: SectionCardRowProps) {
+export function SectionCardRow({ job, row, onImport, onUnfold }: SectionCardRowProps) {
   const t = useT();
   const router = useRouter();
   const { language } = useLocale();
@@ -51,6 +52,14 @@ export function SectionCardRow({ job, row, onImport }: SectionCardRowProps) {
           columns={row.columns}
           onPress={({ id }) => open(`photo/${id}`)}
           onLongPress={({ id }) => open(`photos?chosen=${id}`)}
+        />
+      )}
+      {row.kind === 'tiles' && !!row.foldedCount && (
+        <Button
+          label={t('photos.list.showAll', { count: row.foldedCount })}
+          icon="chevron-down"
+          variant="plain"
+          onPress={() => onUnfold(key)}
         />
       )}
       {unmatched > 0 && (

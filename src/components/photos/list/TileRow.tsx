@@ -24,5 +24,5 @@ export function TileRow({ tiles, columns, chosenIds, ...actions }: TileRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingBottom: space.xs },
+  row: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
 });

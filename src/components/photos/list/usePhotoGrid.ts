@@ -15,13 +15,20 @@ export interface Tile {
 }
 
 export type GridRow = { key: string; section: Section; endsSection: boolean } & (
-  { kind: 'heading'; photos: Photo[] } | { kind: 'tiles'; tiles: Tile[]; columns: number }
+  | { kind: 'heading'; photos: Photo[] }
+  | {
+      kind: 'tiles';
+      tiles: Tile[];
+      columns: number;
+      /** On the last row of a folded section, how many photos the section has. */ foldedCount?: number;
+    }
 );
 
 const COLUMN_WIDTH = 118;
+const FOLDED_ROWS = 3;
 
 /** A job's photos as the rows of a virtualised list: for each section a heading, then its tiles. */
-export function usePhotoGrid(job: JobPhotos) {
+export function usePhotoGrid(job: JobPhotos, mayFold?: (section: Section) => boolean) {
   const { width, fontScale } = useWindowDimensions();
   const nameOf = usePhotoNames(job);
   const columns = Math.max(
@@ -40,11 +47,23 @@ export function usePhotoGrid(job: JobPhotos) {
       name: nameOf(photo),
       pairNumber: pairNumbers.get(photo.id),
     }));
+    const rows = inRowsOf(columns, all);
+    // Hiding one row behind a button would save no room.
+    const folded = rows.length > FOLDED_ROWS + 1 && mayFold?.(section);
     return [
       { key: section.key, section, endsSection: photos.length === 0, kind: 'heading', photos },
-      ...inRowsOf(columns, all).map((tiles, index, rows): GridRow => {
-        const endsSection = index === rows.length - 1;
-        return { key: `${section.key} ${index}`, section, endsSection, kind: 'tiles', tiles, columns };
+      ...(folded ? rows.slice(0, FOLDED_ROWS) : rows).map((tiles, index, shown): GridRow => {
+        const endsSection = index === shown.length - 1;
+        const foldedCount = folded && endsSection ? photos.length : undefined;
+        return {
+          key: `${section.key} ${index}`,
+          section,
+          endsSection,
+          kind: 'tiles',
+          tiles,
+          columns,
+          foldedCount,
+        };
       }),
     ];
   });

@@ -46,7 +46,7 @@ export function ToolPicker({ value, onChange }: { value: MarkTool; onChange(tool
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', gap: 6 },
+  tools: { flexDirection: 'row', gap: space.xs },
   tool: {
     flex: 1,
     minHeight: TOUCH_SIZE,
