@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { FIRST_JOBS_SHOWN } from '@/constants/jobs';
 import type { JobFilter } from '@/db/jobList';
@@ -9,13 +10,15 @@ const EVERY_JOB: JobFilter = { search: '', status: null, limit: FIRST_JOBS_SHOWN
 
 export function useJobList() {
   const locale = useLocale();
+  // Under a job's screen the list would otherwise be read again for each letter of the notes.
+  const enabled = useIsFocused();
   const [filter, setFilter] = useState(EVERY_JOB);
   const query = useStored(
     ['jobList', filter, locale],
     ['jobs', 'photos', 'issues'],
     // The filter goes with its rows, which stay on screen while the next filter's are read.
     async (services) => ({ filter, jobs: await listJobs(services, filter, locale) }),
-    { keepPrevious: true },
+    { keepPrevious: true, enabled },
   );
   return {
     query,
