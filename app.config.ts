@@ -11,4 +11,7 @@ function serverUrl(): string {
 }
 
 /** app.json, with the server's address added. */
-export default ({ config }: ConfigContext) => ({ ...config, extra: { serverUrl: serverUrl() } });
+export default ({ config }: ConfigContext) => ({
+  ...config,
+  extra: { ...config.extra, serverUrl: serverUrl() },
+});

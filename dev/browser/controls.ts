@@ -1,11 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { router } from 'expo-router';
-import { makeWorkbook } from '@/services/documents/makeWorkbook';
-import { planJobDocument } from '@/services/documents/planJobDocument';
-import { planMonthlyDocument } from '@/services/documents/planMonthlyDocument';
-import { printDocument } from '@/services/documents/printDocument';
 import { loadJobRecord } from '@/services/jobRecord';
-import { warmCopies } from '@/services/photos/warmCopies';
 import { savePreferences } from '@/services/preferences';
 import { refreshEntitlement } from '@/services/purchases/entitlement';
 import type { Preferences } from '@/types/preferences';
@@ -22,15 +17,6 @@ import { setSwitches } from './switches';
 export function createControls(services: BrowserServices) {
   return {
     services,
-    /** For the benchmarks, which time these inside the page. */
-    documents: {
-      planJobDocument,
-      planMonthlyDocument,
-      printDocument,
-      makeWorkbook,
-      warmCopies,
-      loadJobRecord,
-    },
     setSwitches,
     scheduleWipe,
     navigate: (path: string) => router.push(path),

@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 import { z } from 'zod';
 import { closePrinter, printWithChromium } from '../node/printer';
 
-const LARGEST_HTML_BYTES = 384 * 1024 * 1024;
+const LARGEST_HTML_BYTES = 64 * 1024 * 1024;
 const printRequest = z.object({ html: z.string() });
 
 /** Turns HTML into a PDF for pages served from this computer. It needs neither the server nor PostgreSQL. */

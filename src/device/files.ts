@@ -3,6 +3,21 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileEntry, Files, FileWriter, Folder } from '@/services/ports/files';
 import { checkpoint } from '@/utils/tasks';
 
+const DRAFTS_FOLDER = 'drafts';
+/** Where the libraries put their results, in the cache, until a folder adopts them. */
+const HANDOVER_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
+/** Removes what an earlier run was cut off from adopting, which can be a whole backup. Call it before any work. */
+export function removeLeftovers() {
+  for (const name of [DRAFTS_FOLDER, ...HANDOVER_FOLDERS]) {
+    try {
+      new Directory(Paths.cache, name).delete();
+    } catch {
+      // Usually it isn't there. If it is, the system empties the cache in its own time.
+    }
+  }
+}
+
 function withParent(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -44,7 +59,7 @@ function createFolder(root: Directory): Folder {
     readText: async (path) => fileAt(path).text(),
     readBase64: async (path) => fileAt(path).base64(),
     async write(path, content) {
-      const draft = new File(Paths.cache, 'drafts', randomUUID());
+      const draft = new File(Paths.cache, DRAFTS_FOLDER, randomUUID());
       try {
         const writer = openWriter(draft);
         const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;

@@ -5,7 +5,7 @@ import { createApiClient } from './api/client';
 import { sendFile } from './api/sendFile';
 import { basics } from './basics';
 import { draw } from './DrawingStage';
-import { createFiles } from './files';
+import { createFiles, removeLeftovers } from './files';
 import { fonts } from './fonts';
 import { locator } from './locator';
 import { createNetwork } from './network';
@@ -23,6 +23,7 @@ interface Options {
 }
 
 export function createDeviceServices({ serverUrl, createBilling }: Options): Services {
+  removeLeftovers();
   const network = createNetwork();
   const server = createServerServices(createApiClient({ baseUrl: serverUrl, secrets, sendFile, network }));
   return {

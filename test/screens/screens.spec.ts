@@ -49,6 +49,8 @@ async function photograph(page: Page, name: string) {
   expect.soft([...faults], name).toEqual([]);
 }
 
+const busy = (page: Page) => page.locator('[aria-busy=true], [role=progressbar]').filter({ visible: true });
+
 async function press(page: Page, language: Language, key: MessageKey) {
   const [name] = translator(language)(key).split('{{');
   await page.getByRole('button', { name }).last().click();
@@ -73,10 +75,6 @@ for (const language of LANGUAGES) {
   test.describe(language, () => {
     test.use({ locale: language });
     test.setTimeout(900_000);
-    const busy = (page: Page) =>
-      page
-        .locator(`[aria-busy=true], [aria-label="${translator(language)('common.loading')}"]`)
-        .filter({ visible: true });
 
     for (const [state, shots] of Object.entries(SHOTS)) {
       test(state, async ({ app, page }) => {

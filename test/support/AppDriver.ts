@@ -6,7 +6,7 @@ import type { JobsFile } from '../../dev/samples/jobsFile';
 import { DRAWINGS } from '../../dev/scenes/scenes';
 import { drawPhoto } from './photos';
 
-type Control = Exclude<keyof Controls, 'services' | 'documents'>;
+type Control = Exclude<keyof Controls, 'services'>;
 
 const toDataUri = (picture: Uint8Array) =>
   `data:image/jpeg;base64,${Buffer.from(picture).toString('base64')}`;

@@ -1,0 +1,93 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { createRef } from 'react';
+import { AppState, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { SignaturePadHandle, ViewfinderHandle } from '@/services/ports/views';
+import { deviceViews } from '.';
+
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual<object>('expo-camera'),
+  useCameraPermissions: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const { Viewfinder, SignaturePad, HtmlPreview, DatePicker } = deviceViews;
+
+describe('the viewfinder', () => {
+  function show(granted: boolean) {
+    const [onState, checkPermission] = [jest.fn(), jest.fn()];
+    const ref = createRef<ViewfinderHandle>();
+    jest.mocked(useCameraPermissions).mockReturnValue([{ granted }, jest.fn(), checkPermission] as never);
+    render(<Viewfinder ref={ref} flash={false} torch={false} zoom={0} onState={onState} />);
+    return { onState, checkPermission, capture: () => ref.current!.capture() };
+  }
+
+  test('reports a refusal, and looks again when the user comes back from Settings', () => {
+    const { onState, checkPermission } = show(false);
+    expect(onState).toHaveBeenCalledWith('denied');
+    jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+    expect(checkPermission).toHaveBeenCalled();
+  });
+
+  test('takes two quick shots one after the other', async () => {
+    let busy = false;
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async () => {
+      if (busy) throw new Error('Camera is not ready yet');
+      busy = true;
+      await new Promise((resolve) => setTimeout(resolve));
+      busy = false;
+      return { uri: 'file:///shot.jpg' } as never;
+    });
+    const { capture } = show(true);
+    expect(await Promise.all([capture(), capture()])).toEqual(['file:///shot.jpg', 'file:///shot.jpg']);
+  });
+
+  test('names a full disk when iOS answers without a file', async () => {
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({} as never);
+    await expect(show(true).capture()).rejects.toThrow('common.errors.diskFull');
+  });
+});
+
+test.each([
+  ['EMPTY', null],
+  ['data:image/png;base64,AQID', Uint8Array.of(1, 2, 3)],
+])('the signature pad reads %s as %j', async (data, png) => {
+  const ref = createRef<SignaturePadHandle>();
+  const injectJavaScript = () =>
+    fireEvent(screen.UNSAFE_getByType(WebView), 'message', { nativeEvent: { data } });
+  render(<SignaturePad ref={ref} label="Signature" onDrawing={jest.fn()} />, {
+    createNodeMock: () => ({ injectJavaScript }),
+  });
+  expect(await ref.current!.read()).toEqual(png);
+});
+
+test('the preview fits the page to its width and runs no scripts', () => {
+  render(<HtmlPreview html="<p>" contentWidth={794} label="Page 1" />);
+  expect(screen.UNSAFE_getByType(WebView).props).toMatchObject({
+    javaScriptEnabled: false,
+    textZoom: 100,
+    source: { html: expect.stringContaining('width=794') },
+  });
+});
+
+test('picking a day keeps the time of day', () => {
+  const onPick = jest.fn();
+  const value = new Date(2027, 0, 31, 9, 30).getTime();
+  render(<DatePicker value={value} label="Date" language="en" onPick={onPick} onDismiss={jest.fn()} />);
+
+  const day = new Date(2027, 1, 3);
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, day);
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  } else {
+    jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0].onValueChange!({} as never, day);
+  }
+  expect(onPick.mock.calls).toEqual([[new Date(2027, 1, 3, 9, 30).getTime()]]);
+});

@@ -1,0 +1,112 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ConfigContext } from 'expo/config';
+import type { AndroidManifest, ExportedConfig, InfoPlist } from 'expo/config-plugins';
+import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import configure from '../app.config';
+import app from '../app.json';
+import { runExpo } from '../dev/tools/expo';
+import withTransferRules from '../plugins/withTransferRules';
+import { testFolder } from './support/services';
+
+let infoPlist: InfoPlist;
+let manifest: AndroidManifest['manifest'];
+let iosVersion: string;
+
+beforeAll(async () => {
+  const { ios, android } = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']))._internal
+    .modResults;
+  infoPlist = ios.infoPlist;
+  iosVersion = ios.podfileProperties['ios.deploymentTarget'];
+  manifest = android.manifest.manifest;
+});
+
+describe('check 1: no access to the photo library, storage or microphone', () => {
+  test('iOS asks for the camera and for location in use, in both languages', () => {
+    const reasonsIn = (strings: object) =>
+      Object.keys(strings)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort();
+    expect(reasonsIn(infoPlist)).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
+    expect(reasonsIn(app.expo.locales.ja.ios)).toEqual(reasonsIn(infoPlist));
+    expect(infoPlist).toMatchObject(app.expo.ios.infoPlist);
+    expect(infoPlist.UIFileSharingEnabled).toBeFalsy();
+  });
+
+  test('Android asks for the same, and strips what libraries would add', () => {
+    const permissions = (node?: string) =>
+      manifest['uses-permission']!.filter(({ $ }) => $['tools:node'] === node)
+        .map(({ $ }) => $['android:name'].split('.').at(-1))
+        .sort();
+    expect(permissions()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'BILLING',
+      'CAMERA',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+    expect(permissions('remove')).toEqual(
+      expect.arrayContaining([
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
+        'RECORD_AUDIO',
+      ]),
+    );
+  });
+});
+
+test('iOS is new enough to keep finished credit packs in the purchase history', () => {
+  expect(iosVersion).toBe('18.0');
+  expect(infoPlist.SKIncludeConsumableInAppPurchaseHistory).toBe(true);
+});
+
+test('a transfer between Android phones carries the documents folder and nothing else', async () => {
+  const platformProjectRoot = testFolder();
+  const config: ExportedConfig = withTransferRules({ name: 'test', slug: 'test' });
+  await config.mods!.android!.dangerous!({ ...config, modRequest: { platformProjectRoot } } as never);
+
+  const { $: application } = manifest.application![0]!;
+  const rules = (attribute: string) =>
+    readFile(
+      join(platformProjectRoot, 'app/src/main/res', `${application[attribute]!.slice(1)}.xml`),
+      'utf8',
+    );
+  const current = await rules('android:dataExtractionRules');
+  const legacy = await rules('android:fullBackupContent');
+
+  expect(application['android:allowBackup']).toBe('true');
+  expect(current).toMatch(/<device-transfer>\s*<include domain="file" path="." \/>\s*<\/device-transfer>/);
+  expect(current.match(/<include/g)).toHaveLength(1);
+  expect(legacy.match(/<include.*/g)).toEqual([
+    '<include domain="file" path="." requireFlags="deviceToDeviceTransfer" />',
+  ]);
+});
+
+describe('a release build', () => {
+  function configureRelease(serverUrl: string | undefined) {
+    vi.stubEnv('NODE_ENV', 'production').stubEnv('SERVER_URL', serverUrl);
+    return configure({ config: {} } as ConfigContext);
+  }
+  afterEach(() => void vi.unstubAllEnvs());
+
+  test.each([undefined, '', 'http://tsuzuri.invalid', 'tsuzuri.invalid', 'https://'])(
+    'refuses the address %j',
+    (address) => {
+      expect(() => configureRelease(address)).toThrow('SERVER_URL');
+    },
+  );
+
+  test('carries an https address', () => {
+    expect(configureRelease(' https://tsuzuri.invalid ').extra.serverUrl).toBe('https://tsuzuri.invalid');
+  });
+
+  test('stops in the step that Xcode and Gradle run', async () => {
+    const output = join(testFolder(), 'main.jsbundle');
+    const step = ['export:embed', '--platform', 'ios', '--dev', 'false', '--bundle-output', output];
+    await expect(runExpo(step, { SERVER_URL: 'http://tsuzuri.invalid', NODE_ENV: '' })).rejects.toThrow(
+      'needs SERVER_URL',
+    );
+  });
+});
