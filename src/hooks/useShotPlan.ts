@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
 import { photosInPhase } from '@/report/photoPairs';
 import { sectionOf } from '@/report/photoSections';
 import { latestShot } from '@/services/photos/latestShot';
@@ -17,21 +18,26 @@ export type ShotPlan = ReturnType<typeof useShotPlan>;
 
 /** Where the next shot goes: its section, its area and, for an after, its before. It opens where it left off. */
 export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
+  const { newId } = useServices();
   const latest = latestShot(job.photos);
   const [sectionKey, setSection] = useState(firstSection ?? latest?.section ?? '');
   const [ownArea, setOwnArea] = useState(latest?.area ?? '');
   const [walk, setWalk] = useState(WALK_START);
-  // An after may have been deleted on the screen that covered the camera.
-  useFocusEffect(useCallback(() => setWalk((last) => ({ ...last, shotIds: [] })), []));
+  // A photo may have been deleted on the screen that covered the camera.
+  useFocusEffect(useCallback(() => setWalk((last) => ({ ...last, shotIds: [], fresh: [] })), []));
 
   const section = sectionOf(job, { section: sectionKey });
   const matching =
     section?.phase === 'after' && photosInPhase(job, job.photos, 'before').some((photo) => !photo.excluded);
-  const { waiting, target } = nextMatch(job, matching ? job.photos : [], walk);
+  const { waiting, target, partner } = nextMatch(
+    job,
+    job.photos,
+    section?.phase === 'after' ? walk : { ...walk, chosenId: null },
+  );
   const details = {
     jobId: job.jobId,
     section: section?.key ?? sectionKey,
-    area: target ? target.area : ownArea,
+    area: partner?.area ?? ownArea,
   };
 
   /** On the walk, an area leads to its first before that still waits. */
@@ -41,10 +47,11 @@ export function useShotPlan(job: JobPhotos, firstSection: string | undefined) {
   }
 
   async function take(shoot: (details: PhotoDetails) => Promise<boolean>) {
-    if (target) setWalk((last) => afterShooting(last, target));
-    setOwnArea(details.area);
-    const stored = await shoot({ ...details, beforePhotoId: target?.id });
-    if (!stored && target) setWalk((last) => afterFailing(last, target));
+    const shot = { ...details, id: newId(), beforePhotoId: partner?.id };
+    if (partner) setWalk((last) => afterShooting(last, partner));
+    if (section?.phase === 'before') setWalk((last) => withFresh(last, shot));
+    setOwnArea(shot.area);
+    if (!(await shoot(shot))) setWalk((last) => afterFailing(last, shot.id, partner));
   }
 
   return {

@@ -14,7 +14,7 @@ import { onStage } from '../photos/Stage';
 const PERCENT = { first: 40, step: 20, most: 60 };
 
 interface GhostProps {
-  photo: Photo | null;
+  photo: Photo | undefined;
   stage: Size;
   /** Laid over the ghost, and under its buttons. */
   children: ReactNode;

@@ -25,7 +25,7 @@ function shown(steps: ('shoot' | 'skip' | 'fail')[], start: MatchWalk = WALK_STA
     const walk = walks.at(-1)!;
     const { target, waiting } = nextMatch(job, photos, walk);
     const next = step === 'skip' ? afterSkipping(walk, target!, waiting) : afterShooting(walk, target!);
-    walks.push(step === 'fail' ? afterFailing(next, target!) : next);
+    walks.push(step === 'fail' ? afterFailing(next, 'shot', target) : next);
   }
   return walks.map((walk) => nextMatch(job, photos, walk).target?.id ?? '-').join('');
 }
@@ -44,4 +44,14 @@ test('a failed shot brings its before back', () => {
 
 test('a before chosen for a retake is where the walk goes on from', () => {
   expect(shown(['shoot'], { ...WALK_START, chosenId: 'b' })).toBe('bc');
+});
+
+test('a before that is still being stored gets the next after, and only one', () => {
+  const walk = withFresh(WALK_START, { id: 'a', area: 'Hall' });
+  const { partner } = nextMatch(job, [], walk);
+  expect(partner).toEqual({ id: 'a', area: 'Hall' });
+
+  for (const stored of [[], [photoRow('a')]]) {
+    expect(nextMatch(job, stored, afterShooting(walk, partner!)).partner).toBeUndefined();
+  }
 });
