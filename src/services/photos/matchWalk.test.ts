@@ -7,6 +7,7 @@ import {
   afterSkipping,
   nextMatch,
   WALK_START,
+  withFresh,
   type MatchWalk,
 } from './matchWalk';
 
@@ -46,8 +47,8 @@ test('a before chosen for a retake is where the walk goes on from', () => {
   expect(shown(['shoot'], { ...WALK_START, chosenId: 'b' })).toBe('bc');
 });
 
-test('a before that is still being stored gets the next after, and only one', () => {
-  const walk = withFresh(WALK_START, { id: 'a', area: 'Hall' });
+test('a new before gets the next after, and only one, even before it is stored', () => {
+  const walk = withFresh({ ...WALK_START, chosenId: null }, { id: 'a', area: 'Hall' });
   const { partner } = nextMatch(job, [], walk);
   expect(partner).toEqual({ id: 'a', area: 'Hall' });
 

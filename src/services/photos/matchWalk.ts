@@ -36,8 +36,10 @@ export function nextMatch(
   return { waiting, target, partner: target ?? fresh.filter(lacksShot).find(isUnstored) };
 }
 
+/** A new before also ends a pause, for those who finish one room at a time. */
 export const withFresh = (walk: MatchWalk, before: Before): MatchWalk => ({
   ...walk,
+  chosenId: undefined,
   fresh: [...walk.fresh, before],
 });
 
