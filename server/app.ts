@@ -29,7 +29,6 @@ export interface ServerParts {
 const SILENT_CONNECTION_MS = 2 * 60 * 1000;
 /** Time for the largest PDF on a weak signal. */
 const LONGEST_REQUEST_MS = 60 * 60 * 1000;
-const CALLERS_COUNTED = 100_000;
 
 /** Connects, migrates and adds every route. The caller listens, and closing the app closes the database. */
 export async function createServer({ settings, paid, now = () => new Date() }: ServerParts) {
@@ -53,7 +52,7 @@ export async function createServer({ settings, paid, now = () => new Date() }: S
   });
   await describeRoutes(app);
   await addSecurityHeaders(app);
-  await app.register(rateLimit, { global: false, cache: CALLERS_COUNTED });
+  await app.register(rateLimit, { global: false });
   app.addHook(
     'onRequest',
     rateLimitHook(app, { max: settings.ADDRESS_REQUESTS_PER_MINUTE, timeWindow: '1 minute' }),
