@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type RefObject } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 import type { SignaturePadHandle } from '@/services/ports/views';
 import { saveSignature, signerSchema } from '@/services/signature/saveSignature';
@@ -9,7 +10,7 @@ import { useGoBack } from './useGoBack';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useT } from './useT';
 
-type PadState = 'blank' | 'refused' | 'drawing' | 'drawn';
+type PadState = 'blank' | 'refused' | 'inked';
 
 export function useSignatureForm(jobId: string, pad: RefObject<SignaturePadHandle | null>) {
   const t = useT();
@@ -19,13 +20,14 @@ export function useSignatureForm(jobId: string, pad: RefObject<SignaturePadHandl
     resolver: zodResolver(signerSchema),
     defaultValues: { signerName: '' },
   });
-  const inked = padState === 'drawing' || padState === 'drawn';
+  const inked = padState === 'inked';
   const allowLeaving = useLeaveGuard(inked || formState.isDirty);
   const sign = useAction(async (services, signerName: string) =>
     saveSignature(services, { jobId, signerName, png: (await pad.current?.read()) ?? null }),
   );
 
   async function save() {
+    Keyboard.dismiss();
     if (!inked) setPadState('refused');
     await handleSubmit(async ({ signerName }) => {
       if (!inked || !(await sign.run(signerName))) return;
@@ -42,9 +44,8 @@ export function useSignatureForm(jobId: string, pad: RefObject<SignaturePadHandl
     control,
     save,
     clear,
-    saving: sign.busy,
-    drawing: padState === 'drawing',
-    padError: padState === 'refused' ? t('signature.errors.emptyPad') : undefined,
-    onDrawing: (fingerDown: boolean) => setPadState(fingerDown ? 'drawing' : 'drawn'),
+    saving: formState.isSubmitting,
+    padRefused: padState === 'refused',
+    onDrawing: () => setPadState('inked'),
   };
 }

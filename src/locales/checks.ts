@@ -21,7 +21,7 @@ export const checks = {
   readingExample: { ja: '例：0.25 MPa', en: 'e.g. 0.25 MPa' },
   note: { ja: '備考', en: 'Note' },
   progress: { ja: '点検済み {{done}} / {{total}}', en: '{{done}} of {{total}} checked' },
-  markRest: { ja: '残りをすべて○', en: 'Mark the rest ○' },
+  markRest: { ja: '残りをすべて○にする', en: 'Mark the rest ○' },
   markedRest: { ja: '{{count}}項目を○にしました', en: 'Marked {{count}} checks ○', one: 'Marked 1 check ○' },
   raiseIssue: { ja: '指摘に登録', en: 'Open an issue' },
   issueRaised: { ja: '指摘に登録済み', en: 'Listed under Issues' },

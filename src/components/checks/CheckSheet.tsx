@@ -23,7 +23,7 @@ export function CheckSheet({ draft, onClose }: { draft: CheckDraft; onClose(): v
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
+    formState: { isDirty, isSubmitting },
   } = useForm({ resolver: zodResolver(checkSchema), defaultValues: { ...BLANK_CHECK, ...draft } });
 
   const submit = handleSubmit(async (fields) => {
@@ -53,7 +53,7 @@ export function CheckSheet({ draft, onClose }: { draft: CheckDraft; onClose(): v
       title={draft.label ?? t('checks.add')}
       dirty={isDirty}
       onClose={onClose}
-      footer={<EditorFooter subject="checks" saving={save.busy} onSave={submit} onDelete={onDelete} />}
+      footer={<EditorFooter subject="checks" saving={isSubmitting} onSave={submit} onDelete={onDelete} />}
     >
       {!id && naming}
       <Labelled label={t('checks.result')}>

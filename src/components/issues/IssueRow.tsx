@@ -77,6 +77,6 @@ export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -6 },
   toggle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row', gap: space.sm, paddingTop: 12, paddingLeft: space.xs },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingTop: 12 },
   words: { flex: 1, gap: space.xs },
 });

@@ -14,8 +14,6 @@ import { ChipGroup } from '../common/ChipGroup';
 import { EditorFooter } from './EditorFooter';
 import { PhotoChooser } from '../photos/PhotoChooser';
 
-const PRIORITY_ICONS = { high: 'arrow-up', medium: 'remove', low: 'arrow-down' } as const;
-
 interface IssueSheetProps {
   draft: IssueDraft;
   /** Leads to the issue's job. It is told whether leaving would drop unsaved changes. */
@@ -42,7 +40,9 @@ export function IssueSheet({ draft, renderJobLink, onClose }: IssueSheetProps) {
       title={t(id ? 'issues.edit' : 'issues.add')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<EditorFooter subject="issues" saving={save.busy} onSave={submit} onDelete={onDelete} />}
+      footer={
+        <EditorFooter subject="issues" saving={formState.isSubmitting} onSave={submit} onDelete={onDelete} />
+      }
     >
       {renderJobLink?.(formState.isDirty)}
       <FormField
@@ -60,11 +60,7 @@ export function IssueSheet({ draft, renderJobLink, onClose }: IssueSheetProps) {
         render={({ field }) => (
           <ChipGroup
             label={t('issues.priority')}
-            options={PRIORITIES.map((value) => ({
-              value,
-              label: t(`issues.priorities.${value}`),
-              icon: PRIORITY_ICONS[value],
-            }))}
+            options={PRIORITIES.map((value) => ({ value, label: t(`issues.priorities.${value}`) }))}
             value={field.value}
             onChange={field.onChange}
           />

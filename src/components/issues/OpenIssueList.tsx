@@ -54,5 +54,11 @@ export function OpenIssueList({ entries }: { entries: IssueEntry[] }) {
 
 const styles = StyleSheet.create({
   list: { padding: space.md, paddingBottom: space.xl },
-  card: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.md, marginBottom: 12 },
+  card: {
+    paddingLeft: 12,
+    paddingRight: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    marginBottom: 12,
+  },
 });

@@ -35,7 +35,7 @@ export function MonthlyJobs({ jobs, ticked, onTick }: MonthlyJobsProps) {
   const allIds = jobs.map(({ id }) => id);
   return (
     <Card
-      title={t('monthly.jobs', { ticked: ticked.length, total: jobs.length })}
+      title={t('monthly.jobs')}
       action={
         <Button
           variant="plain"

@@ -7,6 +7,7 @@ import { formatIsoDate } from '@/utils/dates';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/ChipGroup';
 import { DateField } from '../common/DateField';
+import { Segmented } from '../common/Segmented';
 
 const isSameDay = (a: number, b: number) => formatIsoDate(a) === formatIsoDate(b);
 
@@ -30,12 +31,12 @@ export function PeriodCard({ filter, error, onChange }: PeriodCardProps) {
   );
   return (
     <Card>
-      <ChipGroup
+      <Segmented
         label={t('monthly.period')}
         hideLabel
         options={months}
         value={month?.value}
-        onChange={onChange}
+        onChange={(period) => period && onChange(period)}
       />
       <DateField label={t('monthly.from')} value={filter.from} onChange={(from) => onChange({ from })} />
       <DateField

@@ -8,7 +8,7 @@ import { useT } from '@/hooks/useT';
 import type { SignaturePadHandle } from '@/services/ports/views';
 import type { JobRecord } from '@/types/job';
 import { FormField } from '../common/FormField';
-import { Labelled } from '../common/Labelled';
+import { layout } from '../common/layout';
 import { Txt } from '../common/Txt';
 import { SigningSummary } from './SigningSummary';
 
@@ -18,39 +18,57 @@ interface SignatureFormProps {
   padRef: Ref<SignaturePadHandle>;
 }
 
+/** The summary scrolls while the pad stays put, so that no stroke is taken for a scroll. */
 export function SignatureForm({ record, form, padRef }: SignatureFormProps) {
   const t = useT();
   const { SignaturePad } = useViews();
   return (
-    <ScrollView
-      scrollEnabled={!form.drawing}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.body}
-    >
-      <Txt variant="label">{t('signature.request')}</Txt>
-      <SigningSummary record={record} />
-      <FormField
-        control={form.control}
-        name="signerName"
-        label={t('signature.signerName')}
-        limit={MAX_SIGNER_CHARACTERS}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
-      <Labelled label={t('signature.padHint')} error={form.padError}>
-        <View style={[styles.pad, !!form.padError && styles.refused]}>
+    <>
+      <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={styles.summary}>
+        <Txt variant="label">{t('signature.request')}</Txt>
+        <SigningSummary record={record} />
+      </ScrollView>
+      <View style={styles.signing}>
+        <FormField
+          control={form.control}
+          name="signerName"
+          label={t('signature.signerName')}
+          limit={MAX_SIGNER_CHARACTERS}
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="done"
+        />
+        <Txt
+          variant="label"
+          role={form.padRefused ? 'alert' : undefined}
+          color={form.padRefused ? palette.redInk : palette.mutedInk}
+        >
+          {t(form.padRefused ? 'signature.errors.emptyPad' : 'signature.padHint')}
+        </Txt>
+        <View style={[styles.pad, form.padRefused && styles.refused]}>
           <SignaturePad ref={padRef} label={t('signature.pad')} onDrawing={form.onDrawing} />
         </View>
-      </Labelled>
-    </ScrollView>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { padding: space.md, gap: space.md },
+  summary: { padding: space.md, gap: 12 },
+  // The keyboard covers the pad and never resizes it, which would wipe the drawing.
+  signing: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   pad: {
-    height: 200,
+    width: '100%',
+    aspectRatio: 2.2,
     overflow: 'hidden',
     borderRadius: radius.lg,
     borderWidth: 1.5,
