@@ -20,14 +20,16 @@ export function useJobList() {
     async (services) => ({ filter, jobs: await listJobs(services, filter, locale) }),
     { keepPrevious: true, enabled },
   );
+  const shown = query.data;
   return {
     query,
+    hasNoJobs: shown?.jobs.length === 0 && !shown.filter.search && !shown.filter.status,
     filter,
     narrow: (changes: Partial<JobFilter>) => setFilter({ ...filter, ...changes, limit: FIRST_JOBS_SHOWN }),
     showAll: () => setFilter(EVERY_JOB),
     /** Doubles the rows read, so that scrolling to the end reads each about twice in all. */
     showMore() {
-      if (query.data?.jobs.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
+      if (shown?.jobs.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
     },
   };
 }

@@ -8,6 +8,7 @@ import type { Job } from '@/types/job';
 import { useAction } from './useAction';
 import { useAsk } from './useAsk';
 import { useAutosave } from './useAutosave';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useShowError } from './useShowError';
 import { useT } from './useT';
 
@@ -17,6 +18,8 @@ export function useJobNotes(job: Job) {
   const services = useServices();
   const showError = useShowError();
   const { field, flush } = useAutosave(jobText(job), (_, text) => saveJobText(services, job.id, text));
+  // Text that couldn't be saved is only on this screen.
+  useLeaveGuard(field.error !== undefined);
 
   // Only on leaving, so that the chips never shift under a thumb.
   const [draftOnOpening] = useState(job.draftText);

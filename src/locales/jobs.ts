@@ -1,7 +1,7 @@
 import type { Messages } from './define';
 
 export const jobs = {
-  defaultTitle: { ja: '{{template}}報告書 {{date}}', en: '{{template}} report {{date}}' },
+  reportName: { ja: '{{template}}報告書', en: '{{template}} report' },
   noProperty: { ja: '物件名 未入力', en: 'No property yet' },
   statuses: {
     draft: { ja: '下書き', en: 'Draft' },
@@ -18,7 +18,7 @@ export const jobs = {
     shootFirst: { ja: 'すぐ撮る', en: 'Shoot first' },
     empty: { ja: '案件はまだありません', en: 'No jobs yet — tap New job' },
     emptyHint: {
-      ja: '「新規案件」から始めましょう。急ぎの現場は「すぐ撮る」で、入力は後からでも大丈夫です。',
+      ja: '「新規案件」から始めましょう。\nお急ぎなら「すぐ撮る」で撮影から。',
       en: 'In a hurry? Shoot first, and fill in the details later.',
     },
     noMatch: { ja: '該当する案件がありません', en: 'No matching jobs' },

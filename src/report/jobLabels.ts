@@ -4,7 +4,7 @@ import type { Job, Section } from '@/types/job';
 import type { Language, Locale } from '@/types/preferences';
 import { formatDate } from '@/utils/dates';
 
-export type TitledJob = Pick<Job, 'title' | 'templateId' | 'templateName' | 'createdAt'>;
+type TitledJob = Pick<Job, 'title' | 'templateId' | 'templateName' | 'createdAt'>;
 
 const SECTION_LABELS = new Map(
   BUILT_IN_TEMPLATES.flatMap(({ sections }) => sections.map(({ key, label }) => [key, label] as const)),
@@ -13,15 +13,16 @@ const SECTION_LABELS = new Map(
 // The user may have named a template 巡回報告書, and the title adds that word itself.
 const TRAILING_REPORT = /\s*(報告書?|\breport)$/i;
 
-/** The user's own title, or else one that follows the template, date and language. */
-export function jobTitle(job: TitledJob, locale: Locale): string {
+/** The title, less the date that ends an unedited one. */
+export function undatedTitle(job: TitledJob, language: Language): string {
   if (job.title) return job.title;
-  const name = job.templateName ?? findBuiltInTemplate(job.templateId)?.name[locale.language] ?? '';
-  return translator(locale.language)('jobs.defaultTitle', {
-    template: name.replace(TRAILING_REPORT, ''),
-    date: formatDate(job.createdAt, locale),
-  }).trim();
+  const name = job.templateName ?? findBuiltInTemplate(job.templateId)?.name[language] ?? '';
+  return translator(language)('jobs.reportName', { template: name.replace(TRAILING_REPORT, '') }).trim();
 }
+
+/** The user's own title, or else one that follows the template, date and language. */
+export const jobTitle = (job: TitledJob, locale: Locale): string =>
+  job.title || `${undatedTitle(job, locale.language)} ${formatDate(job.createdAt, locale)}`;
 
 export const sectionLabel = ({ key, label }: Section, language: Language): string =>
   label ?? SECTION_LABELS.get(key)?.[language] ?? key;

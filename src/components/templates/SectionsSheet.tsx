@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { layout } from '@/components/common/layout';
 import { Sheet } from '@/components/common/Sheet';
 import { Txt } from '@/components/common/Txt';
 import { palette } from '@/constants/theme';
@@ -32,7 +34,18 @@ export function SectionsSheet({ job, onClose }: { job: Job; onClose(): void }) {
       title={t('templates.sections.edit')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} busy={save.busy} onPress={submit} />}
+      footer={
+        <View style={layout.row}>
+          <Button
+            label={t('templates.sections.add')}
+            icon="add"
+            variant="tinted"
+            style={layout.fill}
+            onPress={() => append({ label: '', key: newId(), phase: 'none' })}
+          />
+          <Button label={t('common.save')} busy={save.busy} style={layout.fill} onPress={submit} />
+        </View>
+      }
     >
       <Txt variant="detail" color={palette.muted}>
         {t('templates.sections.help')}
@@ -47,12 +60,6 @@ export function SectionsSheet({ job, onClose }: { job: Job; onClose(): void }) {
           onRemove={() => remove(index)}
         />
       ))}
-      <Button
-        label={t('templates.sections.add')}
-        icon="add"
-        variant="tinted"
-        onPress={() => append({ label: '', key: newId(), phase: 'none' })}
-      />
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export const repair: BuiltInTemplate = {
       { ja: '不良部品を交換しました。', en: 'We replaced the faulty part.' },
       { ja: '通水し、漏れがないことを確認しました。', en: 'We ran the water and found no leaks.' },
       {
-        ja: '応急処置のため、後日本修理が必要です。',
+        ja: '応急処置です。後日、本修理が必要です。',
         en: 'This is a temporary fix; a full repair is needed.',
       },
     ],

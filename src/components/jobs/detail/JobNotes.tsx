@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
@@ -23,6 +24,7 @@ function NotesCard({ job }: { job: Job }) {
         label={t('jobs.notes.title')}
         hideLabel
         placeholder={t('jobs.notes.placeholder')}
+        style={styles.box}
         {...field}
       />
       <PhraseChips jobId={job.id} kind="sentence" onPick={addSentence} />
@@ -38,3 +40,7 @@ function NotesCard({ job }: { job: Job }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { minHeight: 168 },
+});

@@ -45,12 +45,13 @@ export function JobForm({ title, initial, job, save, onSaved }: JobFormProps) {
         title={title}
         footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
       >
-        <Card>
-          <TemplateField job={job} />
-        </Card>
+        {/* First, so that its suggestions show above the keyboard. */}
         <Card style={styles.fields}>
           <PropertyField />
           <AddressField />
+        </Card>
+        <Card>
+          <TemplateField job={job} />
         </Card>
         <Card style={styles.fields}>
           <ClientField />

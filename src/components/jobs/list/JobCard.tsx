@@ -11,7 +11,7 @@ import { palette, space } from '@/constants/theme';
 import type { JobSummary } from '@/db/jobList';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
-import { jobTitle } from '@/report/jobLabels';
+import { undatedTitle } from '@/report/jobLabels';
 import { formatDate } from '@/utils/dates';
 import { StatusPill } from '../StatusPill';
 
@@ -31,22 +31,22 @@ export function JobCard({ job }: { job: JobSummary }) {
         )}
       </View>
       <View style={styles.words}>
-        <Txt variant="heading" numberOfLines={2} color={job.propertyName ? palette.ink : palette.muted}>
+        <Txt variant="heading" numberOfLines={3} color={job.propertyName ? palette.ink : palette.muted}>
           {job.propertyName || t('jobs.noProperty')}
         </Txt>
-        <Txt variant="detail" color={palette.mutedInk} numberOfLines={2}>
-          {jobTitle(job, locale)}
-        </Txt>
-        <View style={[layout.wrap, styles.foot]}>
-          <Txt variant="tag" color={palette.muted} style={styles.date}>
+        <View style={styles.titleAndDate}>
+          <Txt variant="detail" numberOfLines={2}>
+            {undatedTitle(job, locale.language)}{' '}
+          </Txt>
+          <Txt variant="detail" color={palette.muted}>
             {formatDate(job.createdAt, locale)}
           </Txt>
-          {job.openIssues > 0 && (
-            <View accessible role="img" aria-label={t('jobs.list.openIssues', { count: job.openIssues })}>
-              <Pill icon="flag" tone="amber" label={String(job.openIssues)} />
-            </View>
-          )}
+        </View>
+        <View style={[layout.wrap, styles.pills]}>
           <StatusPill status={job.status} />
+          {job.openIssues > 0 && (
+            <Pill icon="flag" tone="amber" label={t('jobs.list.openIssues', { count: job.openIssues })} />
+          )}
         </View>
       </View>
     </Tappable>
@@ -56,6 +56,6 @@ export function JobCard({ job }: { job: JobSummary }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, padding: 12, marginTop: 12 },
   words: { flex: 1, gap: 2 },
-  foot: { marginTop: 2, gap: space.xs },
-  date: { flexGrow: 1 },
+  titleAndDate: { flexDirection: 'row', flexWrap: 'wrap' },
+  pills: { marginTop: 2, gap: space.xs },
 });

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Loaded } from '@/components/common/Loaded';
 import { Segmented } from '@/components/common/Segmented';
 import { space } from '@/constants/theme';
@@ -12,7 +13,7 @@ import { useT } from '@/hooks/useT';
 import { JOB_STATUSES } from '@/types/job';
 import { JOB_PICTURE_SIZE, JobCard } from './JobCard';
 import { JobSearchField } from './JobSearchField';
-import { NoJobs } from './NoJobs';
+import { NoMatches } from './NoMatches';
 import { SHOOT_FIRST_CLEARANCE } from './ShootFirstButton';
 
 const renderJob = ({ item }: { item: JobSummary }) => <JobCard job={item} />;
@@ -21,7 +22,7 @@ const idOf = (job: JobSummary) => job.id;
 export function JobList() {
   const t = useT();
   const list = useRef<FlashListRef<JobSummary>>(null);
-  const { query, filter, narrow, showAll, showMore } = useJobList();
+  const { query, hasNoJobs, filter, narrow, showAll, showMore } = useJobList();
   const statuses = [
     { value: null, label: t('jobs.list.all') },
     ...JOB_STATUSES.map((status) => ({ value: status, label: t(`jobs.statuses.${status}`) })),
@@ -31,6 +32,13 @@ export function JobList() {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
+  if (hasNoJobs) {
+    return (
+      <ScrollView contentContainerStyle={styles.welcome}>
+        <EmptyState icon="briefcase-outline" title={t('jobs.list.empty')} hint={t('jobs.list.emptyHint')} />
+      </ScrollView>
+    );
+  }
   return (
     <>
       <View style={styles.search}>
@@ -61,7 +69,7 @@ export function JobList() {
         ListEmptyComponent={
           <View style={styles.empty}>
             <Loaded query={query} skeleton={<CardSkeleton count={4} pictureSize={JOB_PICTURE_SIZE} />}>
-              {(shown) => <NoJobs filter={shown.filter} onShowAll={showAll} />}
+              {() => <NoMatches onShowAll={showAll} />}
             </Loaded>
           </View>
         }
@@ -73,6 +81,7 @@ export function JobList() {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.md, paddingTop: 12, paddingBottom: space.sm },
   list: { paddingHorizontal: space.md, paddingBottom: SHOOT_FIRST_CLEARANCE },
+  welcome: { flexGrow: 1, paddingBottom: SHOOT_FIRST_CLEARANCE },
   header: { gap: 12 },
   empty: { marginTop: 12 },
 });
