@@ -14,7 +14,7 @@ export const useBackupPlan = () => useMeasured('backupPlan', [], currentBackup);
 export function useBackup() {
   const t = useT();
   const plan = useBackupPlan();
-  const [unreadable, setUnreadable] = useState<string[]>([]);
+  const [unreadableByPart, setUnreadableByPart] = useState<Record<number, string[]>>({});
 
   const startOver = useAction(async (services) => {
     await forgetBackupProgress(services);
@@ -24,7 +24,7 @@ export function useBackup() {
   const sourceFor = (current: BackupPlan): PartSource => ({
     async writeNext(services, task) {
       const part = await writeBackupPart(services, current, current.savedParts, task);
-      setUnreadable((known) => [...new Set([...known, ...part.unreadable])]);
+      setUnreadableByPart((known) => ({ ...known, [current.savedParts]: part.unreadable }));
       return part;
     },
     async onSaved(services) {
@@ -33,5 +33,5 @@ export function useBackup() {
       await plan.refetch();
     },
   });
-  return { plan, unreadable, sourceFor, startOver: startOver.run };
+  return { plan, unreadable: Object.values(unreadableByPart).flat(), sourceFor, startOver: startOver.run };
 }

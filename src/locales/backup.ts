@@ -15,7 +15,7 @@ export const backup = {
   last: { ja: '前回：{{date}}', en: 'Last backup: {{date}}' },
   reminder: {
     title: { ja: 'バックアップを保存しましょう', en: 'Time for a backup' },
-    detail: { ja: '1か月以上、控えのない記録があります', en: 'Some work has had no backup for a month' },
+    detail: { ja: '1か月以上、控えがありません', en: 'None for over a month' },
   },
   save: {
     title: { ja: 'バックアップ', en: 'Backup' },

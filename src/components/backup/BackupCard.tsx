@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { ErrorState } from '@/components/common/ErrorState';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
 import { Notice } from '@/components/common/Notice';
 import { Txt } from '@/components/common/Txt';
 import { RescueFiles } from '@/components/storage/RescueFiles';
@@ -29,12 +32,17 @@ export function BackupCard() {
   }
   if (!current) return <CardSkeleton count={1} />;
   return (
-    <Card title={t('backup.save.title')} icon="shield-checkmark">
+    <Card title={t('backup.save.title')} icon="shield-checkmark-outline">
       <Txt variant="detail" color={palette.mutedInk}>
         {t('backup.save.hint')}
       </Txt>
       <BackupFigures plan={current} />
-      <Txt variant="label">{lastBackup}</Txt>
+      <View style={layout.row}>
+        <Icon name="time-outline" size={20} color={palette.mutedInk} />
+        <Txt variant="label" style={layout.fill}>
+          {lastBackup}
+        </Txt>
+      </View>
       {unreadable.length > 0 && (
         <Notice tone="amber" message={t('backup.save.unreadable', { count: unreadable.length })}>
           <NameList names={unreadable} />

@@ -31,7 +31,7 @@ export function BackupFigures({ plan }: { plan: BackupPlan }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '30%',
     alignItems: 'center',
     padding: space.sm,
     borderRadius: radius.md,

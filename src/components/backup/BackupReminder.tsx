@@ -26,5 +26,5 @@ export function BackupReminder() {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: radius.lg, paddingHorizontal: space.md, paddingVertical: space.xs },
+  strip: { borderRadius: radius.lg, paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -12,15 +12,15 @@ export function DataCard() {
   const lastBackup = useLastBackupLabel();
   const { data: space } = useFreeSpace();
   return (
-    <Card title={t('backup.data')}>
+    <Card title={t('backup.data')} icon="folder-outline">
       <ListRow
-        icon="shield-checkmark"
+        icon="shield-checkmark-outline"
         title={t('backup.title')}
         detail={lastBackup}
         onPress={() => router.push('/backup')}
       />
       <ListRow
-        icon="server"
+        icon="server-outline"
         tone={space?.isLow ? 'amber' : 'steel'}
         title={t('storage.title')}
         detail={space && t('storage.free', { size: formatBytes(space.freeBytes) })}

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
-import { palette } from '@/constants/theme';
+import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 
 const SHOWN = 5;
@@ -8,15 +9,26 @@ const SHOWN = 5;
 export function NameList({ names }: { names: string[] }) {
   const t = useT();
   if (names.length === 0) return null;
-  const lines = names.slice(0, SHOWN).map((name) => `• ${name}`);
+  const lines = names.slice(0, SHOWN);
   if (names.length > SHOWN) lines.push(t('backup.andMore', { count: names.length - SHOWN }));
   return (
-    <View>
+    <View role="list" style={styles.list}>
       {lines.map((line, index) => (
-        <Txt key={index} variant="detail" color={palette.mutedInk}>
-          {line}
-        </Txt>
+        <View key={index} role="listitem" style={styles.item}>
+          <Txt aria-hidden variant="detail" color={palette.mutedInk} centered style={styles.bullet}>
+            •
+          </Txt>
+          <Txt variant="detail" color={palette.mutedInk} style={layout.fill}>
+            {line}
+          </Txt>
+        </View>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: space.xs },
+  item: { flexDirection: 'row', gap: space.sm },
+  bullet: { minWidth: 20 },
+});

@@ -12,7 +12,7 @@ export function RestoreCard() {
   const t = useT();
   const { inspection, outcome, picking, checking, restoring, choose, restore, cancel } = useRestore();
   return (
-    <Card title={t('backup.restore.title')} icon="arrow-undo">
+    <Card title={t('backup.restore.title')} icon="arrow-undo-outline">
       <Txt variant="detail" color={palette.mutedInk}>
         {t('backup.restore.hint')}
       </Txt>

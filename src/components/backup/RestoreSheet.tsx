@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import type { Translate } from '@/locales';
-import { jobTitle } from '@/report/jobLabels';
+import { describeJob } from '@/services/backup/names';
 import type { Inspection, Tally } from '@/services/restore/inspectBackup';
 import { formatDateTime } from '@/utils/dates';
 import { NameList } from './NameList';
@@ -53,7 +53,7 @@ export function RestoreSheet({ inspection, progress, stopped, onRestore, onClose
       }
     >
       <ListRow
-        icon="archive"
+        icon="archive-outline"
         title={t('backup.restore.madeAt', { date: formatDateTime(createdAt, locale) })}
         detail={adds ? t('backup.restore.adds', { items: adds }) : t('backup.restore.addsNothing')}
       />
@@ -74,7 +74,7 @@ export function RestoreSheet({ inspection, progress, stopped, onRestore, onClose
             value={bringBackDeleted}
             onChange={setBringBackDeleted}
           />
-          <NameList names={deletedJobs.map((job) => `${job.propertyName} ${jobTitle(job, locale)}`.trim())} />
+          <NameList names={deletedJobs.map((job) => describeJob(job, locale))} />
         </>
       )}
       {stopped && !progress.busy && (

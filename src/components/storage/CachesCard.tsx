@@ -17,7 +17,7 @@ export function CachesCard({ byteSize, onCleared }: { byteSize: number; onCleare
     toast.success(t('storage.cleared'));
   });
   return (
-    <Card title={t('storage.caches')} icon="file-tray-full">
+    <Card title={t('storage.caches')} icon="file-tray-full-outline">
       <Txt variant="detail" color={palette.mutedInk}>
         {t('storage.cachesHint')}
       </Txt>

@@ -13,7 +13,7 @@ export function FreeSpaceCard() {
   return (
     <Card>
       <ListRow
-        icon="phone-portrait"
+        icon="phone-portrait-outline"
         title={t('storage.free', { size: formatBytes(space.freeBytes) })}
         detail={space.isLow ? undefined : t('storage.room', { number: roughly })}
       />

@@ -16,7 +16,7 @@ const SHARES = [
 export function UsageCard({ usage: { bytes, photoCount } }: { usage: StorageUsage }) {
   const t = useT();
   return (
-    <Card title={t('storage.used')} icon="server">
+    <Card title={t('storage.used')} icon="server-outline">
       <Txt variant="display">{formatBytes(bytes.photos + bytes.records + bytes.caches)}</Txt>
       <View aria-hidden style={styles.bar}>
         {SHARES.filter(({ kind }) => bytes[kind] > 0).map(({ kind, backgroundColor }) => (

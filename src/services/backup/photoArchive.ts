@@ -11,7 +11,7 @@ import { whenShotsStored } from '../photos/inbox';
 import { recipientImage } from '../photos/recipientImage';
 import { loadLocale } from '../preferences';
 import type { Services } from '../services';
-import { photoFileName } from './entryNames';
+import { photoFileName } from './names';
 
 /** The photos that a job's report shows, under the same numbers, for a recipient. Returns a path in the outbox. */
 export async function makePhotoArchive(services: Services, jobId: string, task: TaskOptions = {}) {

@@ -3,7 +3,6 @@ import { selectSettingsRows } from '@/db/backup';
 import { selectJobRecord } from '@/db/jobRecord';
 import { translator } from '@/locales';
 import { sectionLabel } from '@/report/jobLabels';
-import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
 import type { TaskOptions } from '@/types/task';
 import { digestOf } from '@/utils/digest';
@@ -13,7 +12,7 @@ import { sharesUnderWay } from '../links/revoke';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import { loadLocale } from '../preferences';
 import type { Services } from '../services';
-import { jobFolderName, photoFileName } from './entryNames';
+import { describeJob, jobFolderName, photoFileName } from './names';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -30,7 +29,7 @@ interface Packing {
   services: Services;
   locale: Locale;
   add: AddEntry;
-  /** Entry names of the photos that were missing or damaged on the phone. */
+  /** The photos that were missing or damaged on the phone, in words. */
   unreadable: string[];
 }
 
@@ -82,19 +81,15 @@ async function packJob(packing: Packing, { jobId, firstId, endId }: JobSlice): P
   const labels = new Map(
     job.sections.map((section) => [section.key, sectionLabel(section, locale.language)]),
   );
-  const nameOf = (photo: Photo) =>
-    photoFileName({
-      number: record.photos.indexOf(photo) + 1,
-      area: photo.area,
-      section: labels.get(photo.section) ?? '',
-    });
-  const photoFiles = photos.map((photo) => ({
-    path: photo.filePath,
-    name: `${folder}/${nameOf(photo)}`,
-    madeAt: photo.takenAt,
-    damaged: damaged.has(photo.id),
-  }));
-  packing.unreadable.push(...photoFiles.filter((file) => file.damaged).map(({ name }) => name));
+  const photoFiles: FileToPack[] = [];
+  for (const photo of photos) {
+    const { id, area, filePath, takenAt } = photo;
+    const section = labels.get(photo.section) ?? '';
+    const name = `${folder}/${photoFileName({ number: record.photos.indexOf(photo) + 1, area, section })}`;
+    photoFiles.push({ path: filePath, name, madeAt: takenAt, damaged: damaged.has(id) });
+    if (damaged.has(id))
+      packing.unreadable.push([describeJob(job, locale), area, section].filter(Boolean).join(' · '));
+  }
 
   const files = await packFiles(packing, [
     ...photoFiles,

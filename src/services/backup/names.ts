@@ -2,17 +2,22 @@ import type { ShownPhoto } from '@/report/jobContent';
 import { jobTitle } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import type { Locale } from '@/types/preferences';
-import { formatIsoDate } from '@/utils/dates';
+import { formatDate, formatIsoDate } from '@/utils/dates';
 import { digestOf } from '@/utils/digest';
 import { safeFileName } from '@/utils/fileName';
 
 /** Keeps a whole path within the 260 characters that Windows Explorer unpacks. */
 const NAME_BYTES = 80;
 
+const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, locale);
+
+export const describeJob = (job: Job, locale: Locale) =>
+  `${placeOf(job, locale)} · ${formatDate(job.createdAt, locale)}`;
+
 /** 2027-01/2027-01-07_山田様邸_3f9a1c. The ending tells two visits on one day apart. */
 export function jobFolderName(job: Job, locale: Locale): string {
   const date = formatIsoDate(job.createdAt);
-  const name = safeFileName([date, job.propertyName || jobTitle(job, locale)], '', NAME_BYTES);
+  const name = safeFileName([date, placeOf(job, locale)], '', NAME_BYTES);
   return `${date.slice(0, 7)}/${name}_${digestOf(job.id).slice(0, 6)}`;
 }
 
