@@ -27,6 +27,8 @@ export interface ServerParts {
 }
 
 const SILENT_CONNECTION_MS = 2 * 60 * 1000;
+/** A database host that dies closes no connection, and its queries would otherwise wait for many minutes. */
+const SILENT_DATABASE_MS = 30_000;
 /** Time for the largest PDF on a weak signal. */
 const LONGEST_REQUEST_MS = 60 * 60 * 1000;
 
@@ -40,7 +42,10 @@ export async function createServer({ settings, paid, now = () => new Date() }: S
     frameworkErrors: replyWithError,
   });
   const files = await openFileStore(settings);
-  const { db, close } = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
+  const { db, close } = await openDatabase(settings.DATABASE_URL, {
+    max: settings.DATABASE_CONNECTIONS,
+    query_timeout: SILENT_DATABASE_MS,
+  });
   const context: ServerContext = { settings, db, files, now };
   app.addHook('onClose', close);
 

@@ -1,10 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { newCaller } from '../dev/server/caller';
 import { outlinePdf, sampleShare, type SampleShare } from '../dev/server/sampleShare';
 import { buildServer, startBuiltServer } from '../dev/server/serverProcess';
 import { openDatabase } from './db/connect';
+import { isOutage } from './db/outage';
 import journal from './migrations/meta/_journal.json';
 import { readSettings, settingsSchema, type Environment } from './settings';
 import { databaseProxy } from './test/databaseProxy';
@@ -129,4 +130,16 @@ test('without PostgreSQL it answers 503, and it recovers by itself', async () =>
   expect(await outcome(fetch(`${url}/health`))).toBe('200');
   expect(await outcome(fetch(share.url))).toBe('200');
   expect(await outcome(phone.remove(share.id))).toBe('204');
+});
+
+test('a connection that has gone silent is given up and replaced', async () => {
+  const proxy = await databaseProxy((await storageForThisTest()).DATABASE_URL);
+  const { db, close } = await openDatabase(proxy.url, { max: 1, query_timeout: 300 });
+  onTestFinished(() => close().finally(proxy.close));
+  const transact = () => db.transaction((tx) => tx.execute(sql`select 1`));
+
+  await vi.waitFor(transact, 30_000);
+  proxy.silence();
+  await expect(transact()).rejects.toSatisfy(isOutage);
+  await vi.waitFor(transact, 30_000);
 });

@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { migrateDatabase } from './migrate';
+import { isOutage } from './outage';
 
 export type Db = NodePgDatabase;
 export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
@@ -9,21 +10,19 @@ export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
 /** An address without a user means the system's user, as it does to psql. pg only looks at `$USER`. */
 export function connectionOptions(url: string): pg.ClientConfig {
   if (!url.includes('@')) pg.defaults.user ??= userInfo().username;
-  return { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
+  return { connectionString: url, connectionTimeoutMillis: 10_000 };
 }
 
-/** Connects, and brings the tables up to date. */
-export async function openDatabase(url: string, connections = 1) {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: connections });
+/** Brings the tables up to date, and connects. */
+export async function openDatabase(
+  url: string,
+  poolOptions: Pick<pg.PoolConfig, 'max' | 'query_timeout'> = {},
+) {
+  await migrateDatabase(connectionOptions(url));
+  const pool = new pg.Pool({ ...connectionOptions(url), ...poolOptions });
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  try {
-    await migrateDatabase(pool);
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
   return { db: onPool(pool), close: () => pool.end() };
 }
 
@@ -33,10 +32,14 @@ function onPool(pool: pg.Pool): Db {
   // Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
+    let broken = false;
     try {
       return await on(client).transaction(work, config);
+    } catch (error) {
+      broken = isOutage(error);
+      throw error;
     } finally {
-      client.release();
+      client.release(broken);
     }
   };
   return db;

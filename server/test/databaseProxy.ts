@@ -31,6 +31,8 @@ export async function databaseProxy(databaseUrl: string) {
     cut,
     /** Drops each connection at the moment that it sends this text. */
     cutAt: (text: string) => void (cutAtText = text),
+    /** Leaves the open connections open, and passes nothing more through them. */
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
     restore() {
       cutOff = false;
       cutAtText = undefined;
