@@ -22,6 +22,11 @@ export const links = {
       en: 'Coordinates, photos you left out and whatever a mask covers stay on this phone.',
     },
   },
+  creating: { ja: 'リンクを作成しています', en: 'Creating the link' },
+  keepOpen: {
+    ja: '終わるまで、アプリを開いたままにしてください。',
+    en: 'Keep the app open until it is done.',
+  },
   preparing: { ja: '報告書を準備中', en: 'Preparing the report' },
   uploading: { ja: 'アップロード中 {{sent}} / {{total}}', en: 'Uploading {{sent}} of {{total}}' },
   created: { ja: 'リンクを作成しました', en: 'Link created' },
