@@ -1,4 +1,3 @@
-import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createStoreBilling } from '@/device/billing';

@@ -1,6 +1,7 @@
 // Packages that ship only untranspiled or ES module code, beside those that jest-expo already knows.
 const TRANSFORMED = [
   '(@?react-native|@?expo|@react-navigation)[^/]*',
+  '@fontsource',
   '@noble',
   '@shopify',
   'exifreader',

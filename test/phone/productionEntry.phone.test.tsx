@@ -9,7 +9,10 @@ jest.mock('expo-sqlite', () => jest.requireActual('./expoSqlite'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual<object>('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { scheme: 'genba-tsuzuri', extra: { serverUrl: 'https://tsuzuri.invalid' } } },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'genba-tsuzuri', extra: { serverUrl: 'https://tsuzuri.invalid' } },
+  },
 }));
 // The phone is in airplane mode.
 jest.mock('@react-native-community/netinfo', () => ({
