@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import '../../index';
 import { connection } from './expoSqlite';
@@ -13,6 +13,10 @@ jest.mock('expo-constants', () => ({
     executionEnvironment: 'bare',
     expoConfig: { scheme: 'genba-tsuzuri', extra: { serverUrl: 'https://tsuzuri.invalid' } },
   },
+}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual<object>('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
 }));
 // The phone is in airplane mode.
 jest.mock('@react-native-community/netinfo', () => ({
@@ -29,7 +33,7 @@ jest.mock('expo-iap', () => ({
 configure({ asyncUtilTimeout: 60_000 });
 
 const press = async (role: string, name: string) =>
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]!);
+  userEvent.press((await screen.findAllByRole(role, { name }))[0]!);
 
 test('the production entry starts offline and makes a job', async () => {
   const App = jest.mocked(registerRootComponent).mock.lastCall![0];

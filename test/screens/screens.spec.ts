@@ -6,11 +6,11 @@ import { sampleJobs } from '../../dev/scenes/sampleJobs';
 import { expect, test } from '../support/app';
 import type { AppDriver } from '../support/AppDriver';
 import { accessFaults, rawTexts, smallTargets, spilledTexts } from './inspect';
-import { enlargeText, hiddenHeight, settle } from './pose';
+import { enlargeText, hiddenHeight, settle, watchWork } from './pose';
 import { SHOTS } from './shots';
 
 const PHONE = { width: 390, height: 844 };
-const WINDOWS = [PHONE, { width: 320, height: 568 }, { width: 820, height: 1180 }];
+const WINDOWS = [{ width: 320, height: 568 }, PHONE, { width: 820, height: 1180 }];
 const TALLEST = 4000;
 const UNTROUBLED: Partial<Switches> = {
   airplaneMode: false,
@@ -85,6 +85,7 @@ for (const language of LANGUAGES) {
           await test.step(screen, async () => {
             await app.open('/about', UNTROUBLED);
             await page.getByRole('heading').first().waitFor();
+            if (state !== 'loading') await watchWork(page);
             await app.set(shot.switches ?? {});
             await app.navigate(withIds(shot.path));
             await settle(page, 300);

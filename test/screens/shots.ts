@@ -64,6 +64,7 @@ export const SHOTS: Record<string, Record<string, Shot>> = {
     'arrange-checks': { path: ':inspection/checks', press: ['checks.arrange'] },
     client: { path: '/clients', press: ['clients.add'] },
     exports: { path: ':signed/preview', press: ['preview.exports.title'] },
+    polish: { path: ':signed/polish', press: ['polish.start'] },
     monthly: { path: '/monthly', press: ['monthly.create'] },
     link: { path: ':signed/link', press: ['links.create'] },
   },
@@ -79,12 +80,13 @@ export const SHOTS: Record<string, Record<string, Shot>> = {
     'client-blank': { path: '/clients', press: ['clients.add', 'common.save'] },
     preview: { path: ':signed/preview', switches: { failing: 'printer' } },
     link: { path: ':bare/link', switches: { failing: 'uploads' }, press: ['links.create'] },
-    polish: { path: ':signed/polish', switches: { failing: 'polish' } },
+    polish: { path: ':signed/polish', switches: { failing: 'polish' }, press: ['polish.start'] },
     'job-gone': { path: '/job/gone' },
     'no-such-screen': { path: '/nowhere' },
   },
   offline: {
-    ...under(offline, only('jobs', 'job', 'link', 'polish', 'store', 'settings')),
+    ...under(offline, only('jobs', 'job', 'link', 'store', 'settings')),
+    polish: { path: ':signed/polish', switches: offline, press: ['polish.start'] },
     'new-job': { path: '/job/new', switches: offline, press: ['jobs.location.use'] },
   },
 };

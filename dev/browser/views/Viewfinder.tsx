@@ -40,8 +40,10 @@ function PictureViewfinder({
   const lens = { scale: 1 + zoom * 3, filter: torch ? 'brightness(1.15)' : undefined };
   return (
     <SensorFrame>
-      <div style={{ ...fill, overflow: 'hidden' }}>
-        <img alt="" src={picture} draggable={false} style={{ ...fill, ...lens, objectFit: 'cover' }} />
+      <div aria-busy={!picture} style={{ ...fill, overflow: 'hidden' }}>
+        {picture && (
+          <img alt="" src={picture} draggable={false} style={{ ...fill, ...lens, objectFit: 'cover' }} />
+        )}
       </div>
     </SensorFrame>
   );
