@@ -126,3 +126,19 @@ test('choosing a client applies its addressee, template, layout and cover', asyn
     coverEnabled: true,
   });
 });
+
+test('notes that can’t be saved say why, and aren’t left without a question', async ({ app, page }) => {
+  const thumb = new Thumb(page, app);
+  await app.open();
+  await app.loadJobs({ jobs: [{ propertyName: 'Sakura Heights' }] });
+  await thumb.tap(/Sakura Heights/);
+  await page.evaluate(() => {
+    window.tsuzuri.services.database.write = () => Promise.reject(new Error('database or disk is full'));
+  });
+
+  await thumb.find('Notes', 'textbox').fill('Valve replaced');
+  await expect(page.getByRole('alert')).toHaveText(/storage is full/);
+  await thumb.tap('Back');
+  await thumb.tap('Keep editing');
+  await expect(thumb.find('Notes', 'textbox')).toHaveValue('Valve replaced');
+});
