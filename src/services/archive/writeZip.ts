@@ -12,6 +12,9 @@ export type AddEntry = (name: string, content: Uint8Array, modifiedAt?: number |
 const EARLIEST = Date.UTC(1980, 0, 3);
 const LATEST = Date.UTC(2099, 0, 1);
 
+// `unzip` garbles the Japanese names of entries that claim to come from DOS, as they do by default.
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
 const CHECKSUM_STEP = 128 * 1024;
 
 /** Without a JIT this is most of an archive's time. It takes half as long as fflate's own, and lets the screen draw. */
@@ -44,6 +47,7 @@ export async function writeZip(
   // Nothing is compressed: photos don't shrink, and fflate would hold on to each deflater until the end.
   const add: AddEntry = async (filename, content, modifiedAt) => {
     const entry: ZipInputFile = {
+      ...UNIX_FILE,
       filename,
       size: content.length,
       crc: await checksumOf(content),

@@ -1,6 +1,7 @@
 import type { ShownPhoto } from '@/report/jobContent';
-import { jobTitle } from '@/report/jobLabels';
+import { jobTitle, sectionLabel } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
+import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
 import { formatDate, formatIsoDate } from '@/utils/dates';
 import { digestOf } from '@/utils/digest';
@@ -13,6 +14,14 @@ const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, 
 
 export const describeJob = (job: Job, locale: Locale) =>
   `${placeOf(job, locale)} · ${formatDate(job.createdAt, locale)}`;
+
+export function sectionOf(job: Job, photo: Photo, { language }: Locale): string {
+  const section = job.sections.find(({ key }) => key === photo.section);
+  return section ? sectionLabel(section, language) : '';
+}
+
+export const describePhoto = (job: Job, photo: Photo, locale: Locale) =>
+  [describeJob(job, locale), photo.area, sectionOf(job, photo, locale)].filter(Boolean).join(' · ');
 
 /** 2027-01/2027-01-07_山田様邸_3f9a1c. The ending tells two visits on one day apart. */
 export function jobFolderName(job: Job, locale: Locale): string {

@@ -2,7 +2,6 @@ import { strToU8 } from 'fflate';
 import { selectSettingsRows } from '@/db/backup';
 import { selectJobRecord } from '@/db/jobRecord';
 import { translator } from '@/locales';
-import { sectionLabel } from '@/report/jobLabels';
 import type { Locale } from '@/types/preferences';
 import type { TaskOptions } from '@/types/task';
 import { digestOf } from '@/utils/digest';
@@ -12,7 +11,7 @@ import { sharesUnderWay } from '../links/revoke';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import { loadLocale } from '../preferences';
 import type { Services } from '../services';
-import { describeJob, jobFolderName, photoFileName } from './names';
+import { describePhoto, jobFolderName, photoFileName, sectionOf } from './names';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -77,19 +76,18 @@ async function packJob(packing: Packing, { jobId, firstId, endId }: JobSlice): P
   const { job, signature } = record;
   const folder = jobFolderName(job, locale);
   const photos = record.photos.filter(({ id }) => (!firstId || id >= firstId) && (!endId || id < endId));
-  const damaged = new Set((await findUnreadablePhotos(services, photos)).map(({ id }) => id));
-  const labels = new Map(
-    job.sections.map((section) => [section.key, sectionLabel(section, locale.language)]),
-  );
-  const photoFiles: FileToPack[] = [];
-  for (const photo of photos) {
-    const { id, area, filePath, takenAt } = photo;
-    const section = labels.get(photo.section) ?? '';
-    const name = `${folder}/${photoFileName({ number: record.photos.indexOf(photo) + 1, area, section })}`;
-    photoFiles.push({ path: filePath, name, madeAt: takenAt, damaged: damaged.has(id) });
-    if (damaged.has(id))
-      packing.unreadable.push([describeJob(job, locale), area, section].filter(Boolean).join(' · '));
-  }
+  const unreadable = await findUnreadablePhotos(services, photos);
+  packing.unreadable.push(...unreadable.map((photo) => describePhoto(job, photo, locale)));
+  const photoFiles = photos.map((photo) => {
+    const number = record.photos.indexOf(photo) + 1;
+    const name = photoFileName({ number, area: photo.area, section: sectionOf(job, photo, locale) });
+    return {
+      path: photo.filePath,
+      name: `${folder}/${name}`,
+      madeAt: photo.takenAt,
+      damaged: unreadable.includes(photo),
+    };
+  });
 
   const files = await packFiles(packing, [
     ...photoFiles,
