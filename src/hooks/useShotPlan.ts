@@ -10,6 +10,7 @@ import {
   afterSkipping,
   nextMatch,
   WALK_START,
+  withFresh,
 } from '@/services/photos/matchWalk';
 import type { PhotoDetails } from '@/services/photos/storePhoto';
 import type { JobPhotos } from './useJobPhotos';

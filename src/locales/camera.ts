@@ -25,7 +25,7 @@ export const camera = {
     turnGhost: { ja: '透かしの向きを変える', en: 'Turn the ghost round' },
   },
   denied: {
-    title: { ja: 'カメラの使用が許可されていません', en: 'Camera access is turned off' },
+    title: { ja: 'カメラの許可が必要です', en: 'Camera access is turned off' },
     hint: {
       ja: '現場の写真を撮るには、端末の設定でカメラを許可してください。写真はこのアプリの中だけに保存されます。',
       en: 'To photograph the site, allow the camera in your phone’s settings. Photos are kept inside this app only.',
