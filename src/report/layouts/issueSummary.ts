@@ -23,6 +23,12 @@ export function issueSummary(
     .sort((a, b) => byUrgency(a.issue, b.issue))
     .map((entry, index) => ({ ...entry, number: index + 1 }));
 
+  const hasPhotos = entries.some(({ photo }) => photo);
+  const photoColumn: Column<SummaryEntry> = {
+    label: t('documents.fields.photo'),
+    width: 36,
+    cell: ({ photo }) => (photo ? mountedPhoto(photo, PHOTO_SLOTS.thumbnail) : ''),
+  };
   const columns: Column<(typeof rows)[number]>[] = [
     { label: t('documents.fields.number'), width: 11, style, cell: ({ number }) => String(number) },
     {
@@ -36,18 +42,14 @@ export function issueSummary(
     },
     {
       label: t('documents.fields.description'),
-      width: 76,
+      width: hasPhotos ? 76 : 76 + photoColumn.width,
       cell: (row, width) =>
         stack(
           textBlock(placeOf(row), width, styles.note),
           textBlock(row.issue.description, width, styles.cell),
         ),
     },
-    {
-      label: t('documents.fields.photo'),
-      width: 36,
-      cell: ({ photo }) => (photo ? mountedPhoto(photo, PHOTO_SLOTS.thumbnail) : ''),
-    },
+    ...(hasPhotos ? [photoColumn] : []),
     {
       label: t('documents.fields.foundOn'),
       width: 34,
