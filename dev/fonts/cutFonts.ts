@@ -1,9 +1,11 @@
-// Cuts the slice that the font package lacks, and writes the tables that documents are measured with.
+// Cuts our own slice of the font, and writes the tables that documents are measured with.
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { create, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 import { CUT_SLICE, FONT_WEIGHTS, SEAL_FONT_FILE, sliceFileName } from '@/constants/documents';
+import { BUILT_IN_TEMPLATES } from '@/constants/templates';
+import { documents } from '@/locales/documents';
 import { FONT_FOLDER, fontModule, fontPath, resolveModule } from './fontPath';
 
 const SOURCE_FOLDER = path.join(__dirname, '../../src');
@@ -12,6 +14,8 @@ const WHOLE_FONTS = {
   700: '@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf',
 };
 const FULL_WIDTH = 1000;
+/** A printer takes longer over many small fonts than over one large one, so the commonest slices become one. */
+const COMMON_SLICES = /^(latin|9\d|1\d\d)$/;
 
 const readModule = (name: string) => readFile(resolveModule(name));
 const readSlice = (name: string) => readFile(fontPath(sliceFileName(name, 700)));
@@ -38,15 +42,20 @@ async function main() {
   const packaged = Object.keys(ranges)
     .map((name) => name.replace(/[[\]]/g, ''))
     .reverse();
-  const covered = new Set((await describeSlices(packaged)).flatMap(({ characters }) => [...characters]));
+  const ownWords = JSON.stringify([documents, BUILT_IN_TEMPLATES]);
+  const rare = new Set(
+    (await describeSlices(packaged))
+      .flatMap(({ name, characters }) => (COMMON_SLICES.test(name) ? [] : [...characters]))
+      .filter((character) => !ownWords.includes(character)),
+  );
 
   const advances: Record<number, Record<string, number>> = {};
   for (const weight of FONT_WEIGHTS) {
     const file = await readModule(WHOLE_FONTS[weight]);
     const font = create(file) as Font;
     const characters = charactersOf(font);
-    const missing = characters.filter((character) => !covered.has(character)).join('');
-    const cut = await subsetFont(file, missing, { targetFormat: 'woff2' });
+    const common = characters.filter((character) => !rare.has(character)).join('');
+    const cut = await subsetFont(file, common, { targetFormat: 'woff2', noLayoutClosure: true });
     await writeFile(path.join(FONT_FOLDER, sliceFileName(CUT_SLICE, weight)), cut);
     advances[weight] = Object.fromEntries(
       characters
@@ -55,7 +64,7 @@ async function main() {
     );
   }
 
-  const slices = await describeSlices([...packaged, CUT_SLICE]);
+  const slices = await describeSlices([CUT_SLICE, ...packaged]);
   await writeFile(
     path.join(SOURCE_FOLDER, 'report/text/fontTables.generated.json'),
     `${JSON.stringify({ slices, advances })}\n`,

@@ -40,7 +40,7 @@ export const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument
 
 export const FONT_WEIGHTS: FontWeight[] = [400, 700];
 export const SEAL_FONT_FILE = 'NotoSerifJP_700Bold.ttf';
-/** Greek letters and Roman numerals, which the packaged slices lack. */
-export const CUT_SLICE = 'extra';
+/** Our own slice: the commonest characters, and the Greek letters and Roman numerals that the package lacks. */
+export const CUT_SLICE = 'common';
 export const sliceFileName = (slice: string, weight: FontWeight) =>
   `noto-sans-jp-${slice}-${weight}-normal.woff2`;
