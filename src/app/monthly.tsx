@@ -32,7 +32,7 @@ export default function MonthlyScreen() {
   return (
     <Screen
       title={t('monthly.title')}
-      subtitle={t('monthly.selected', { count: ticked.length })}
+      subtitle={query.data && t('monthly.selected', { count: ticked.length })}
       footer={!!query.data?.length && <CreateMonthly filter={filter} jobs={ticked} />}
     >
       <PeriodCard filter={filter} error={refusal} onChange={changeFilter} />

@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
+import { palette, radius, space, textStyles, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from './useT';
 
 /** Says what one tap has just done, with a button that takes it back. */
@@ -9,6 +11,26 @@ export function useOfferUndo() {
       toast.dismiss(toastId);
       undo();
     };
-    const toastId = toast.success(message, { action: { label: t('issues.undo'), onClick } });
+    const toastId = toast.success(message, {
+      action: { label: t('issues.undo'), onClick },
+      styles: { textContainer: styles.line, title: styles.message, buttons: styles.buttons },
+      actionButtonStyle: styles.button,
+      actionButtonTextStyle: styles.buttonText,
+    });
   };
 }
+
+// On one line, so that it hides little of the list that is being worked through.
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  message: { flex: 1 },
+  buttons: { marginTop: -space.sm, marginBottom: -space.sm },
+  button: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderWidth: 0,
+    borderRadius: radius.md,
+    backgroundColor: palette.steelTint,
+  },
+  buttonText: { ...textStyles.label, color: palette.steelInk },
+});

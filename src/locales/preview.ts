@@ -44,8 +44,8 @@ export const preview = {
       en: '{{count}} before photos have no after',
       one: '1 before photo has no after',
     },
-    tradeName: { ja: '屋号が未入力のため、印影が入りません', en: 'No trade name yet, so no seal' },
-    signature: { ja: 'サインの後に内容が変わっています', en: 'The signature is out of date' },
+    tradeName: { ja: '屋号と印影が未設定です', en: 'No trade name yet, so no seal' },
+    signature: { ja: 'サイン後に変更があります', en: 'The signature is out of date' },
     unreadable: {
       ja: '読み込めない写真{{count}}枚は載りません',
       en: '{{count}} photos can’t be read and are left out',

@@ -10,7 +10,6 @@ import type { Services } from './services';
 /** What a report lacks. None of it stops it from being sent. */
 export interface ReportGaps {
   afters: number;
-  unreadable: number;
   tradeName: boolean;
   signature: boolean;
 }
@@ -22,7 +21,6 @@ export async function loadJobPreview(services: Services, jobId: string) {
   const { layout } = await documentOptions(services, record.job);
   const gaps: ReportGaps = {
     afters: countMissingAfters(record),
-    unreadable: plan.unreadablePhotos.length,
     tradeName: !(await loadCompany(services)).tradeName,
     signature: signatureState(record)?.changed ?? false,
   };

@@ -13,7 +13,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Sheet } from '../common/Sheet';
 import { PageList } from '../preview/PageList';
 import { SendBar } from '../preview/SendBar';
-import { UnreadableNotice } from '../preview/UnreadableNotice';
+import { UnreadablePhotos } from '../storage/UnreadablePhotos';
 
 interface Planned {
   plan: DocumentPlan;
@@ -61,7 +61,7 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
           footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} onReplan={create} />}
         >
           <PageList plan={planned.plan}>
-            <UnreadableNotice count={planned.plan.unreadablePhotos.length} />
+            <UnreadablePhotos jobIds={planned.jobIds} />
             {planned.recipients.length > 0 && (
               <Notice
                 tone="amber"

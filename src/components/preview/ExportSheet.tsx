@@ -13,19 +13,12 @@ import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
 import { ProPill } from '../common/ProPill';
 import { Sheet } from '../common/Sheet';
-import { UnreadableNotice } from './UnreadableNotice';
+import { UnreadablePhotos } from '../storage/UnreadablePhotos';
 
 const EXPORTS = ['ledger', 'inspection', 'photos'] as const;
 type Export = (typeof EXPORTS)[number];
 
-interface ExportSheetProps {
-  jobId: string;
-  /** How many photos every export will leave out. */
-  unreadable: number;
-  onClose(): void;
-}
-
-export function ExportSheet({ jobId, unreadable, onClose }: ExportSheetProps) {
+export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void }) {
   const t = useT();
   const pro = usePro();
   const router = useRouter();
@@ -51,7 +44,7 @@ export function ExportSheet({ jobId, unreadable, onClose }: ExportSheetProps) {
   }
   return (
     <Sheet title={t('preview.exports.title')} onClose={onClose}>
-      <UnreadableNotice count={unreadable} />
+      <UnreadablePhotos jobIds={[jobId]} />
       {!!make.error && <Notice tone="red" message={make.error} />}
       {make.busy ? (
         <ProgressBar label={t('preview.exports.making')} fraction={make.fraction} onCancel={make.cancel} />

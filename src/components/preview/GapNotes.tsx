@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useJob } from '@/hooks/useJob';
 import { useT } from '@/hooks/useT';
 import type { ReportGaps } from '@/services/jobPreview';
@@ -10,7 +9,7 @@ import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 import { Txt } from '../common/Txt';
 
-const GRAVEST_FIRST = ['unreadable', 'signature', 'afters', 'tradeName'] as const;
+const GRAVEST_FIRST = ['signature', 'afters', 'tradeName'] as const;
 
 interface GapNotesProps {
   jobId: string;
@@ -24,7 +23,6 @@ export function GapNotes({ jobId, gaps, onEnterTradeName }: GapNotesProps) {
   const router = useRouter();
   const section = useJob(jobId).data?.sections.find(({ phase }) => phase === 'after')?.key;
   const remedies = {
-    unreadable: useGoBack(),
     signature: () => router.push(`/job/${jobId}/signature`),
     afters: () => router.push({ pathname: `/job/${jobId}/camera`, params: { section } }),
     tradeName: onEnterTradeName,
@@ -48,5 +46,5 @@ export function GapNotes({ jobId, gaps, onEnterTradeName }: GapNotesProps) {
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 12, borderRadius: radius.md, backgroundColor: palette.amberTint },
-  line: { minHeight: TOUCH_SIZE, paddingVertical: space.xs },
+  line: { minHeight: TOUCH_SIZE, paddingVertical: space.sm },
 });

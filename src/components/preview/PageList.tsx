@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import type { DocumentPlan } from '@/types/document';
@@ -15,11 +16,10 @@ export function PageList({ plan, children }: { plan: DocumentPlan; children: Rea
   const [enlarged, setEnlarged] = useState<number | null>(null);
   return (
     <>
-      <FlatList
+      <FlashList
         data={plan.pages}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-        windowSize={3}
+        keyExtractor={(_page, index) => String(index)}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         renderItem={({ index }) => (
@@ -40,13 +40,14 @@ export function PageList({ plan, children }: { plan: DocumentPlan; children: Rea
 }
 
 const styles = StyleSheet.create({
-  list: { padding: 12, gap: 12 },
-  header: { gap: 12 },
+  list: { padding: 12 },
+  header: { gap: 12, paddingBottom: 12 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     paddingTop: space.sm,
+    paddingBottom: 12,
   },
 });

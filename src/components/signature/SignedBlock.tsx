@@ -14,11 +14,13 @@ export function SignedBlock({ signing }: { signing: Signing }) {
   const { signerName, signedAt, textUpdatedAt, changed } = signing;
   return (
     <>
-      <StoredImage
-        path={signing.imagePath}
-        label={t('signature.imageOf', { name: signerName })}
-        style={styles.drawing}
-      />
+      <View style={styles.frame}>
+        <StoredImage
+          path={signing.imagePath}
+          label={t('signature.imageOf', { name: signerName })}
+          style={styles.drawing}
+        />
+      </View>
       <View>
         <Txt variant="label">{signerName}</Txt>
         <Txt variant="detail" color={palette.muted}>
@@ -36,8 +38,9 @@ export function SignedBlock({ signing }: { signing: Signing }) {
 }
 
 const styles = StyleSheet.create({
-  drawing: {
-    height: 112,
+  drawing: { height: 88 },
+  frame: {
+    padding: 12,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: palette.line,

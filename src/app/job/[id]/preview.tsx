@@ -9,6 +9,7 @@ import { LayoutPicker } from '@/components/preview/LayoutPicker';
 import { PageList } from '@/components/preview/PageList';
 import { SendBar } from '@/components/preview/SendBar';
 import { TradeNameSheet } from '@/components/preview/TradeNameSheet';
+import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 import { useAction } from '@/hooks/useAction';
 import { useJobId } from '@/hooks/useJob';
 import { useJobPreview } from '@/hooks/useJobPreview';
@@ -43,13 +44,13 @@ export default function PreviewScreen() {
         {(preview) => (
           <PageList plan={preview.plan}>
             <LayoutPicker value={preview.layout} onChange={(layout) => update.run(jobId, { layout })} />
+            {/* Printing can find more damage, and the key then has the names read again. */}
+            <UnreadablePhotos key={preview.plan.unreadablePhotos.length} jobIds={[jobId]} />
             <GapNotes jobId={jobId} gaps={preview.gaps} onEnterTradeName={() => setSheet('tradeName')} />
           </PageList>
         )}
       </Loaded>
-      {sheet === 'exports' && (
-        <ExportSheet jobId={jobId} unreadable={plan?.unreadablePhotos.length ?? 0} onClose={closeSheet} />
-      )}
+      {sheet === 'exports' && <ExportSheet jobId={jobId} onClose={closeSheet} />}
       {sheet === 'tradeName' && <TradeNameSheet onClose={closeSheet} />}
     </Screen>
   );
