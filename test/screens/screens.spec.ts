@@ -105,7 +105,7 @@ for (const language of LANGUAGES) {
         await photograph(page, `${language}/first-run-${slide}`);
       }
       await app.open('/', { failing: 'opening' });
-      await page.getByRole('heading').first().waitFor();
+      await page.getByRole('button').first().waitFor();
       await photograph(page, `${language}/database-trouble`);
     });
 
