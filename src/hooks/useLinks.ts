@@ -17,7 +17,6 @@ export const useLinks = (jobId: string) =>
 export function useNewLink(jobId: string) {
   const t = useT();
   const [uploading, setUploading] = useState(false);
-  const [photosLeftOut, setPhotosLeftOut] = useState(0);
   const task = useTask((services, options) =>
     createLink(services, jobId, {
       ...options,
@@ -38,13 +37,13 @@ export function useNewLink(jobId: string) {
     setUploading(false);
     const made = await task.run();
     if (!made) return;
-    setPhotosLeftOut(made.photosLeftOut);
-    toast.success(t('links.created'));
+    if (made.photosLeftOut > 0) toast.warning(t('links.photosLeftOut', { count: made.photosLeftOut }));
+    else toast.success(t('links.created'));
   }
 
   const step = uploading
     ? t('links.uploading', { sent: formatBytes(task.done), total: formatBytes(task.total) })
     : t('links.preparing');
   const { busy, cancel, fraction, error } = task;
-  return { create, cancel, busy, step, fraction, error, photosLeftOut };
+  return { create, cancel, busy, step, fraction, error };
 }
