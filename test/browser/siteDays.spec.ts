@@ -62,6 +62,8 @@ test('repair call', async ({ app, page }) => {
     await thumb.drag(canvas, [0.1, 0.9], [0.5, 0.75]);
     await thumb.tap('Undo');
     await thumb.tap('Mask', 'radio');
+    // Toasts lie over the corner where the next drag begins.
+    await expect(page.getByText(/^Importing|picture imported/)).toHaveCount(0);
     // After the quarter turn, the blue quarter is the one at the top left.
     await thumb.drag(canvas, [-0.02, -0.01], [0.52, 0.52]);
     await thumb.tap('Done');
