@@ -18,7 +18,7 @@ export const links = {
     },
     privacy: { ja: '送るのは報告書の内容だけ', en: 'Only the report is uploaded' },
     privacyDetail: {
-      ja: '位置情報、報告書から外した写真、マスクで隠した部分は送られません。',
+      ja: '位置情報、報告書から外した写真、目隠しをした部分は送られません。',
       en: 'Coordinates, photos you left out and whatever a mask covers stay on this phone.',
     },
   },
