@@ -7,8 +7,8 @@ const { result } = concurrently(
     { name: 'server', command: 'tsx dev/server/main.ts' },
     {
       command: `expo start dev --port ${Number(process.env.APP_PORT ?? 8081)}`,
-      // One bundle, as on a phone, so that nothing has to be fetched in the middle of a job.
-      env: { ...EXPO_ENV, EXPO_NO_METRO_LAZY: '1' },
+      // With nobody at the terminal, as in CI, Expo need not download its debugger.
+      env: { ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1' },
       // Expo needs the terminal itself to show its QR code and hear its keys.
       raw: true,
     },
