@@ -1,7 +1,9 @@
-import Constants from 'expo-constants';
+// Not in the app config's `extra`: for a browser, Metro caches that and would keep an earlier run's ports.
+const SERVER_PORT = Number(process.env.EXPO_PUBLIC_SERVER_PORT || 8787);
+export const PRINTER_PORT = Number(process.env.EXPO_PUBLIC_PRINTER_PORT || 8788);
 
 /** Where `npm run dev` serves, on the given computer. */
-export function devAddresses(host: string) {
-  const { serverPort, printerPort } = Constants.expoConfig?.extra ?? {};
-  return { serverUrl: `http://${host}:${serverPort}`, printerUrl: `http://${host}:${printerPort}` };
-}
+export const devAddresses = (host: string) => ({
+  serverUrl: `http://${host}:${SERVER_PORT}`,
+  printerUrl: `http://${host}:${PRINTER_PORT}`,
+});

@@ -14,8 +14,4 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   web: { output: 'single', favicon: join(__dirname, '../assets/images/favicon.png') },
-  extra: {
-    serverPort: Number(process.env.PORT ?? 8787),
-    printerPort: Number(process.env.PRINTER_PORT ?? 8788),
-  },
 } satisfies ExpoConfig;

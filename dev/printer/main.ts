@@ -1,7 +1,7 @@
-import config from '../app.config';
+import { PRINTER_PORT } from '../addresses';
 import { startDevPrinter } from './start';
 
-startDevPrinter(config.extra.printerPort).then(
+startDevPrinter(PRINTER_PORT).then(
   ({ url, close }) => {
     console.log(`Dev printer on ${url}`);
     process.once('SIGTERM', close);

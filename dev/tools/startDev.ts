@@ -1,6 +1,10 @@
 import concurrently from 'concurrently';
 import { EXPO_ENV } from './expo';
 
+// The app sees only settings whose names start like this.
+process.env.EXPO_PUBLIC_SERVER_PORT = process.env.PORT ?? '';
+process.env.EXPO_PUBLIC_PRINTER_PORT = process.env.PRINTER_PORT ?? '';
+
 const { result } = concurrently(
   [
     { name: 'printer', command: 'tsx dev/printer/main.ts' },

@@ -50,7 +50,8 @@ test('npm run dev gives the app, its panel, the server and the printer', async (
   const app = page.frameLocator('iframe');
   async function pressOnPanel(name: string) {
     await page.getByRole('button', { name }).click();
-    await expect(page.getByRole('status')).toHaveText('Done.', { timeout: 180_000 });
+    await expect(page.getByRole('status')).toHaveText(/^(Done|Failed)/, { timeout: 180_000 });
+    expect(await page.getByRole('status').textContent()).toBe('Done.');
   }
 
   await page.goto(appUrl);
