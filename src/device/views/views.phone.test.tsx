@@ -12,11 +12,6 @@ jest.mock('expo-camera', () => ({
   ...jest.requireActual<object>('expo-camera'),
   useCameraPermissions: jest.fn(),
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
 
 const { Viewfinder, SignaturePad, HtmlPreview, DatePicker } = deviceViews;
 
