@@ -9,6 +9,7 @@ import { createSwitchedDatabase } from './database';
 import { drawOnCanvas } from './draw';
 import { browserFiles } from './files';
 import { browserFonts, remotePrinter } from './printing';
+import { resizeOnCanvas } from './resize';
 import { browserShareSheet } from './shareSheet';
 import { switches } from './switches';
 import { createSwitchedNetwork, localValues, switchedLocator } from './system';
@@ -19,7 +20,7 @@ export interface BrowserServices extends Services {
 
 /** The phone's own modules where they work in a browser, and stand-ins for the rest. */
 export function createBrowserServices(): BrowserServices {
-  const { serverUrl, printerUrl, backend } = { ...devAddresses(location.hostname), ...switches() };
+  const { serverUrl, printerUrl, backend, resizer } = { ...devAddresses(location.hostname), ...switches() };
   const network = createSwitchedNetwork();
   const server = createBackend(serverUrl, network);
   return {
@@ -32,7 +33,7 @@ export function createBrowserServices(): BrowserServices {
     }),
     database: createSwitchedDatabase(),
     files: browserFiles,
-    images: { resize, draw: drawOnCanvas },
+    images: { resize: resizer === 'canvas' ? resizeOnCanvas : resize, draw: drawOnCanvas },
     fonts: browserFonts,
     printer: remotePrinter(printerUrl),
     shareSheet: browserShareSheet,

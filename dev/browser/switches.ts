@@ -16,6 +16,8 @@ export interface Switches {
   freeBytes: number;
   /** Those below are read once, when the app starts. */
   backend: 'server' | 'memory';
+  /** The benchmarks take `canvas`. */
+  resizer: 'expo' | 'canvas';
   serverUrl?: string;
   printerUrl?: string;
   skipFirstRun: boolean;
@@ -35,6 +37,7 @@ const DEFAULTS: Switches = {
   readDelayMs: 0,
   freeBytes: 32e9,
   backend: 'server',
+  resizer: 'expo',
   skipFirstRun: false,
   showPanel: true,
 };
