@@ -43,11 +43,19 @@ const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { p
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
 
 module.exports = defineConfig([
-  { ignores: ['out/', '**/dist/', '**/.expo/', 'ios/', 'android/'] },
+  { ignores: ['**/*.generated.*', 'out/', '**/dist/', '**/.expo/', 'ios/', 'android/'] },
   expoConfig,
   {
     rules: {
       ...forbidImports(axios),
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling', 'index'],
+          pathGroups: [{ pattern: '@tsuzuri/**', group: 'external' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // These parse every dependency, and TypeScript already checks the same.
       'import/namespace': 'off',
       'import/default': 'off',

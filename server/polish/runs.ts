@@ -19,7 +19,7 @@ const NOT_RUNNING = { runId: null, runningUntil: null };
 type Context = Pick<ServerContext, 'db' | 'now'>;
 type Polish = typeof polishes.$inferSelect;
 
-export interface Run {
+interface Run {
   id: string;
   runId: string;
 }

@@ -15,7 +15,7 @@ const whenDecoderIsFree = pLimit(3);
 // No image is decoded twice.
 sharp.cache(false);
 
-export interface InspectedImage {
+interface InspectedImage {
   thumbnail: Buffer;
   width: number;
   height: number;

@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import { invalidReceipt, storeUnavailable, worthOf, wrongProduct, type AppStore } from './store';
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   bundleId: string;
   appAppleId: number;
   rootCertificates: Buffer[];

@@ -12,7 +12,7 @@ import {
   type RefundNotice,
 } from './store';
 
-export interface PlayStoreOptions {
+interface PlayStoreOptions {
   packageName: string;
   auth: AuthClient;
   rootUrl: string;

@@ -40,4 +40,3 @@ export async function testServer({ env, ...parts }: { env?: Environment } & Part
     },
   };
 }
-export type TestServer = Awaited<ReturnType<typeof testServer>>;

@@ -16,7 +16,7 @@ export const selectPhotos = (db: Db, jobId: string) =>
 export const selectChecks = (db: Db, jobId: string) =>
   db.select().from(checks).where(eq(checks.jobId, jobId)).orderBy(checks.order, checks.id);
 
-export const selectIssues = (db: Db, jobId: string) =>
+const selectIssues = (db: Db, jobId: string) =>
   db.select().from(issues).where(eq(issues.jobId, jobId)).orderBy(issues.createdAt, issues.id);
 
 export const selectSignature = async (db: Db, jobId: string) =>

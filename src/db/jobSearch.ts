@@ -6,7 +6,7 @@ import { jobs } from './schema';
 // `searchText` holds each part between a pair of its own control character, which folded text never has.
 // An unedited title is there in each way that it can be shown, and only the one on screen is searched.
 const FENCES = { property: '\u0001', title: '\u0002', en: '\u0003', western: '\u0004', japanese: '\u0005' };
-export type SearchPart = keyof typeof FENCES;
+type SearchPart = keyof typeof FENCES;
 
 /** SQLite limits the depth of an expression, and a pasted page could exceed it. */
 const MOST_WORDS = 50;

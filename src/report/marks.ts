@@ -3,7 +3,7 @@ import type { Size } from '@/types/document';
 import type { Mark, Point, Rotation } from '@/types/photo';
 
 /** An SVG path in the stored photo's pixels. The screen and the burned-in copy draw the same ones. */
-export interface MarkPath {
+interface MarkPath {
   d: string;
   fill: string;
   stroke: string;

@@ -8,7 +8,7 @@ import { monthlyIndex } from './layouts/monthlyIndex';
 import { framePages, type Chapter } from './page/frame';
 import { paginate } from './page/paginate';
 
-export interface MonthlyContent {
+interface MonthlyContent {
   from: number;
   to: number;
   /** Empty when the jobs don't share one. */

@@ -2,7 +2,7 @@ import type { Phase } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import { sectionOf, type Sectioned } from './photoSections';
 
-export interface PhotoPair {
+interface PhotoPair {
   before: Photo;
   after: Photo;
 }

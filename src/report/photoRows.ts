@@ -11,7 +11,7 @@ export interface NumberedPhoto {
 }
 
 /** What stands under one heading. */
-export interface PhotoGroup {
+interface PhotoGroup {
   /** One section or, for pairs, the before's and the after's. */
   sections: Section[];
   /** May be empty. */
@@ -21,7 +21,7 @@ export interface PhotoGroup {
   rows: NumberedPhoto[][];
 }
 
-export interface ArrangedPhotos {
+interface ArrangedPhotos {
   groups: PhotoGroup[];
   /** The same photos by number. */
   photos: NumberedPhoto[];

@@ -72,7 +72,7 @@ export function sealCells(tradeName: string): SealCell[] {
   });
 }
 
-export interface Bounds {
+interface Bounds {
   x1: number;
   y1: number;
   x2: number;

@@ -39,7 +39,6 @@ function callerAt(url: string, authorization: string) {
   };
 }
 
-export type Caller = ReturnType<typeof callerAt>;
 
 async function start() {
   const apple = createAppleSigner();

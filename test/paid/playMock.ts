@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OAuth2Client } from 'google-auth-library';
 import { serveOnLoopback } from './loopback';
 
-export const PACKAGE_NAME = 'test.tsuzuri';
+const PACKAGE_NAME = 'test.tsuzuri';
 const ACCESS_TOKEN = 'test-access-token';
 const VOIDED_PAGE_SIZE = 2;
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { Loaded } from '@/components/common/Loaded';
 import { Pill } from '@/components/common/Pill';
 import { Screen } from '@/components/common/Screen';
 import { OpenIssueList } from '@/components/issues/OpenIssueList';
-import { PaddedSkeleton } from '@/components/issues/PaddedSkeleton';
 import { useOpenIssues } from '@/hooks/useIssues';
 import { useT } from '@/hooks/useT';
 
@@ -18,7 +18,7 @@ export default function IssuesScreen() {
       title={t('issues.title')}
       actions={!!count && <Pill label={t('issues.openCount', { count })} tone="amber" />}
     >
-      <Loaded query={issues} skeleton={<PaddedSkeleton />}>
+      <Loaded query={issues} skeleton={<CardSkeleton padded />}>
         {(entries) => <OpenIssueList entries={entries} />}
       </Loaded>
     </Screen>

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout } from '../common/layout';
-import { Stage } from '../photos/Stage';
+import { layout } from '@/components/common/layout';
+import { Stage } from '@/components/photos/Stage';
 
 const TALLEST_SENSOR = 4 / 3;
 

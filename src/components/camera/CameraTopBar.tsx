@@ -5,13 +5,13 @@ import { useGoBack } from '@/hooks/useGoBack';
 import type { ShotPlan } from '@/hooks/useShotPlan';
 import { useT } from '@/hooks/useT';
 import type { ViewfinderProps } from '@/services/ports/views';
-import { tick } from '../common/haptics';
-import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
-import { AreaSheet } from '../photos/AreaSheet';
+import { tick } from '@/components/common/haptics';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
+import { AreaSheet } from '@/components/photos/AreaSheet';
 
 type Lights = Pick<ViewfinderProps, 'flash' | 'torch'>;
 

@@ -4,9 +4,9 @@ import { useAction } from '@/hooks/useAction';
 import { useImportPictures } from '@/hooks/useImportPictures';
 import { useT } from '@/hooks/useT';
 import { AppError } from '@/utils/errors';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { Screen } from '../common/Screen';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
 
 interface CameraTroubleProps {
   state: 'denied' | 'unavailable';

@@ -5,11 +5,11 @@ import { useT } from '@/hooks/useT';
 import { turned } from '@/report/printCopy';
 import type { Size } from '@/types/document';
 import type { Photo, Rotation } from '@/types/photo';
-import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
-import { layout } from '../common/layout';
-import { LargePhoto } from '../photos/LargePhoto';
-import { onStage } from '../photos/Stage';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { layout } from '@/components/common/layout';
+import { LargePhoto } from '@/components/photos/LargePhoto';
+import { onStage } from '@/components/photos/Stage';
 
 const PERCENT = { first: 40, step: 20, most: 60 };
 

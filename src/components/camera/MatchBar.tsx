@@ -5,12 +5,12 @@ import type { JobPhotos } from '@/hooks/useJobPhotos';
 import type { ShotPlan } from '@/hooks/useShotPlan';
 import { useT } from '@/hooks/useT';
 import type { Translate } from '@/locales';
-import { Button } from '../common/Button';
-import { IconTile } from '../common/IconTile';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
-import { PhotoThumb } from '../photos/PhotoThumb';
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/IconTile';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 import { MatchSheet } from './MatchSheet';
 
 function describeWalk(t: Translate, { target, waiting }: ShotPlan) {

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
-import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { TileRow } from '../photos/list/TileRow';
-import { usePhotoGrid } from '../photos/list/usePhotoGrid';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { TileRow } from '@/components/photos/list/TileRow';
+import { usePhotoGrid } from '@/components/photos/list/usePhotoGrid';
 
 interface MatchSheetProps {
   job: JobPhotos;

@@ -6,9 +6,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import { photosBySection } from '@/report/photoSections';
-import { tick } from '../common/haptics';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { tick } from '@/components/common/haptics';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 
 interface SectionSelectorProps {
   job: JobPhotos;

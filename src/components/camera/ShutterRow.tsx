@@ -6,11 +6,11 @@ import { useGoBack } from '@/hooks/useGoBack';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { latestShot, rotateLatestShot } from '@/services/photos/latestShot';
-import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { PhotoThumb } from '../photos/PhotoThumb';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 interface ShutterRowProps {
   job: JobPhotos;

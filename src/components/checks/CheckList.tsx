@@ -4,9 +4,9 @@ import { useT } from '@/hooks/useT';
 import { groupChecks } from '@/report/checkGroups';
 import { isRaised, issueFromCheck } from '@/services/checks/issueFromCheck';
 import type { CheckItem } from '@/types/findings';
-import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
-import { IssueSheet } from '../issues/IssueSheet';
+import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IssueSheet } from '@/components/issues/IssueSheet';
 import { CheckRow } from './CheckRow';
 import { CheckTally } from './CheckTally';
 

@@ -4,12 +4,12 @@ import { useMarkChecks } from '@/hooks/useChecks';
 import { useT } from '@/hooks/useT';
 import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
 import type { CheckItem } from '@/types/findings';
-import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Pill } from '../common/Pill';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { ResultButtons } from './ResultButtons';
 
 interface CheckRowProps {

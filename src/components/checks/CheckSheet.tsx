@@ -6,11 +6,11 @@ import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import { useT } from '@/hooks/useT';
 import { deleteCheck } from '@/services/checks/deleteCheck';
 import { BLANK_CHECK, checkSchema, saveCheck, type CheckDraft } from '@/services/checks/saveCheck';
-import { FormField } from '../common/FormField';
-import { Labelled } from '../common/Labelled';
-import { Sheet } from '../common/Sheet';
-import { EditorFooter } from '../issues/EditorFooter';
-import { PhotoChooser } from '../photos/PhotoChooser';
+import { FormField } from '@/components/common/FormField';
+import { Labelled } from '@/components/common/Labelled';
+import { Sheet } from '@/components/common/Sheet';
+import { EditorFooter } from '@/components/issues/EditorFooter';
+import { PhotoChooser } from '@/components/photos/PhotoChooser';
 import { AreaChoices } from './AreaChoices';
 import { ResultButtons } from './ResultButtons';
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { RESULT_MARKS, RESULT_TONES } from '@/constants/findings';
 import { useT } from '@/hooks/useT';
 import { CHECK_RESULTS, type CheckItem } from '@/types/findings';
-import { layout } from '../common/layout';
-import { Pill } from '../common/Pill';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
 
 interface CheckTallyProps {
   checks: CheckItem[];

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useChecks, useMarkChecks } from '@/hooks/useChecks';
 import { useT } from '@/hooks/useT';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
-import { Loaded } from '../common/Loaded';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { Loaded } from '@/components/common/Loaded';
 import { CheckTally } from './CheckTally';
 
 export function JobChecks({ jobId }: { jobId: string }) {

@@ -4,7 +4,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '@/components/common/ListRow';
 
 interface IssueJobLinkProps {
   job: Job;

@@ -7,13 +7,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import { formatDate } from '@/utils/dates';
-import { tick } from '../common/haptics';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Pill } from '../common/Pill';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
-import { PhotoThumb } from '../photos/PhotoThumb';
+import { tick } from '@/components/common/haptics';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 interface IssueRowProps {
   entry: IssueEntry;

@@ -7,12 +7,12 @@ import { useT } from '@/hooks/useT';
 import { deleteIssue } from '@/services/issues/deleteIssue';
 import { BLANK_ISSUE, issueSchema, saveIssue, type IssueDraft } from '@/services/issues/saveIssue';
 import { ISSUE_STATUSES, PRIORITIES } from '@/types/findings';
-import { FormField } from '../common/FormField';
-import { Segmented } from '../common/Segmented';
-import { Sheet } from '../common/Sheet';
-import { ChipGroup } from '../common/ChipGroup';
+import { FormField } from '@/components/common/FormField';
+import { Segmented } from '@/components/common/Segmented';
+import { Sheet } from '@/components/common/Sheet';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { EditorFooter } from './EditorFooter';
-import { PhotoChooser } from '../photos/PhotoChooser';
+import { PhotoChooser } from '@/components/photos/PhotoChooser';
 
 interface IssueSheetProps {
   draft: IssueDraft;

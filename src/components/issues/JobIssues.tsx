@@ -5,11 +5,11 @@ import type { IssueEntry } from '@/db/issues';
 import { useJobIssues } from '@/hooks/useIssues';
 import { useT } from '@/hooks/useT';
 import type { IssueDraft } from '@/services/issues/saveIssue';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Loaded } from '../common/Loaded';
-import { Pill } from '../common/Pill';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Loaded } from '@/components/common/Loaded';
+import { Pill } from '@/components/common/Pill';
+import { Txt } from '@/components/common/Txt';
 import { IssueRow } from './IssueRow';
 import { IssueSheet } from './IssueSheet';
 

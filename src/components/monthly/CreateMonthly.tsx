@@ -7,13 +7,13 @@ import { planMonthlyDocument } from '@/services/documents/planMonthlyDocument';
 import type { DocumentPlan } from '@/types/document';
 import type { Job } from '@/types/job';
 import { describeError } from '@/utils/errors';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
-import { ProgressBar } from '../common/ProgressBar';
-import { Sheet } from '../common/Sheet';
-import { PageList } from '../preview/PageList';
-import { SendBar } from '../preview/SendBar';
-import { UnreadablePhotos } from '../storage/UnreadablePhotos';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Sheet } from '@/components/common/Sheet';
+import { PageList } from '@/components/preview/PageList';
+import { SendBar } from '@/components/preview/SendBar';
+import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 
 interface Planned {
   plan: DocumentPlan;

@@ -5,13 +5,13 @@ import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import { formatDate } from '@/utils/dates';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 
 interface MonthlyJobsProps {
   jobs: Job[];

@@ -5,10 +5,10 @@ import { useAreas } from '@/hooks/useAreas';
 import { useT } from '@/hooks/useT';
 import { wordingRules } from '@/services/photos/editPhotos';
 import { foldText } from '@/utils/foldText';
-import { Button } from '../common/Button';
-import { ChipGroup } from '../common/ChipGroup';
-import { FormField } from '../common/FormField';
-import { Sheet } from '../common/Sheet';
+import { Button } from '@/components/common/Button';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { FormField } from '@/components/common/FormField';
+import { Sheet } from '@/components/common/Sheet';
 
 interface AreaSheetProps {
   jobId: string;

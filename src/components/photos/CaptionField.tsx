@@ -4,8 +4,8 @@ import { space } from '@/constants/theme';
 import type { useCaption } from '@/hooks/useCaption';
 import { useT } from '@/hooks/useT';
 import { withPhrase } from '@/services/photos/editPhotos';
-import { Field } from '../common/Field';
-import { PhraseChips } from '../phrases/PhraseChips';
+import { Field } from '@/components/common/Field';
+import { PhraseChips } from '@/components/phrases/PhraseChips';
 
 interface CaptionFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   jobId: string;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useImportPictures } from '@/hooks/useImportPictures';
 import { useJobPhotos, type JobPhotos } from '@/hooks/useJobPhotos';
-import { Loaded } from '../common/Loaded';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { Loaded } from '@/components/common/Loaded';
 import { PhotoTools } from './list/PhotoTools';
 import { SectionCardRow } from './list/SectionCardRow';
 import { usePhotoGrid } from './list/usePhotoGrid';
-import { PhotosSkeleton } from './PhotosSkeleton';
 
 interface Surroundings {
   header: ReactElement;
@@ -18,7 +18,7 @@ interface Surroundings {
 /** The scrolling body of a job's screen: its photos by section, between the rest of the job. */
 export function JobPhotoList({ jobId, ...surroundings }: Surroundings & { jobId: string }) {
   return (
-    <Loaded query={useJobPhotos(jobId)} skeleton={<PhotosSkeleton />}>
+    <Loaded query={useJobPhotos(jobId)} skeleton={<CardSkeleton padded />}>
       {(job) => <Sections job={job} {...surroundings} />}
     </Loaded>
   );

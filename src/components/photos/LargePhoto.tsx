@@ -9,8 +9,8 @@ import { markPaths } from '@/report/marks';
 import { fitPhoto, turned } from '@/report/printCopy';
 import type { Size } from '@/types/document';
 import type { Photo } from '@/types/photo';
-import { Icon } from '../common/Icon';
-import { Txt } from '../common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { Txt } from '@/components/common/Txt';
 
 interface LargePhotoProps {
   photo: Photo;

@@ -1,7 +1,7 @@
 import { useJobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { inSectionOrder } from '@/report/photoSections';
-import { Labelled } from '../common/Labelled';
+import { Labelled } from '@/components/common/Labelled';
 import { PhotoStrip } from './PhotoStrip';
 
 interface PhotoChooserProps {

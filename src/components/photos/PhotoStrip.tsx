@@ -5,9 +5,9 @@ import { palette, radius, space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoNames } from '@/hooks/usePhotoNames';
 import type { Photo } from '@/types/photo';
-import { tick } from '../common/haptics';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { tick } from '@/components/common/haptics';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { ChosenMark } from './ChosenMark';
 import { PhotoThumb } from './PhotoThumb';
 

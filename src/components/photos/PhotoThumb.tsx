@@ -6,8 +6,8 @@ import { useThumbnailUri } from '@/hooks/usePhotoUri';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
 import { isAppError } from '@/utils/errors';
-import { Icon } from '../common/Icon';
-import { Txt } from '../common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { Txt } from '@/components/common/Txt';
 
 interface PhotoThumbProps {
   photo: Photo;

@@ -2,7 +2,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import type { Section } from '@/types/job';
-import { ChipGroup } from '../common/ChipGroup';
+import { ChipGroup } from '@/components/common/ChipGroup';
 
 interface SectionChipsProps {
   sections: Section[];

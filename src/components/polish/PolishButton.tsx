@@ -3,10 +3,10 @@ import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { useCredits } from '@/hooks/useCredits';
 import { useOpenPolish, useStoredPolish } from '@/hooks/usePolish';
 import { useT } from '@/hooks/useT';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 
 interface PolishButtonProps {
   jobId: string;

@@ -5,9 +5,9 @@ import { usePolishRequest } from '@/hooks/usePolish';
 import { useT } from '@/hooks/useT';
 import { draftError } from '@/services/polish/requestPolish';
 import { describeError } from '@/utils/errors';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Txt } from '@/components/common/Txt';
 import { PolishFrame } from './PolishFrame';
 import { SideBySide } from './SideBySide';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, tones, type Tone } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { cardSurface } from '../common/Card';
-import { layout } from '../common/layout';
-import { Txt } from '../common/Txt';
+import { cardSurface } from '@/components/common/Card';
+import { layout } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
 
 function Side({ title, tone, children }: { title: string; tone: Tone; children: ReactNode }) {
   const { ink, tint } = tones[tone];

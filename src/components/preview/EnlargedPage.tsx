@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_PIXELS } from '@/constants/documents';
 import { useT } from '@/hooks/useT';
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '@/components/common/Sheet';
 import { PreviewPage, type PageProps } from './PreviewPage';
 
 /** A page at its printed size, since a whole A4 on a phone is too small to proofread. */

@@ -8,12 +8,12 @@ import { ZIP_MIME_TYPE } from '@/services/archive/writeZip';
 import { makePhotoArchive } from '@/services/backup/photoArchive';
 import { makeWorkbook } from '@/services/documents/makeWorkbook';
 import type { ReportFile } from '@/services/sendReport';
-import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
-import { ProgressBar } from '../common/ProgressBar';
-import { ProPill } from '../common/ProPill';
-import { Sheet } from '../common/Sheet';
-import { UnreadablePhotos } from '../storage/UnreadablePhotos';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { ProPill } from '@/components/common/ProPill';
+import { Sheet } from '@/components/common/Sheet';
+import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 
 const EXPORTS = ['ledger', 'inspection', 'photos'] as const;
 type Export = (typeof EXPORTS)[number];

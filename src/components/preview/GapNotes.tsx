@@ -4,10 +4,10 @@ import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { useJob } from '@/hooks/useJob';
 import { useT } from '@/hooks/useT';
 import type { ReportGaps } from '@/services/jobPreview';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 
 const GRAVEST_FIRST = ['signature', 'afters', 'tradeName'] as const;
 

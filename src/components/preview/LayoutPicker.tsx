@@ -4,10 +4,10 @@ import { palette, radius, space } from '@/constants/theme';
 import { usePro } from '@/hooks/usePro';
 import { useT } from '@/hooks/useT';
 import { LAYOUTS, type Layout } from '@/types/job';
-import { tick } from '../common/haptics';
-import { ProPill } from '../common/ProPill';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { tick } from '@/components/common/haptics';
+import { ProPill } from '@/components/common/ProPill';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { LayoutPicture } from './LayoutPicture';
 
 const isFree = (layout: Layout) => layout === 'report';

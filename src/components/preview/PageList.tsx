@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import type { DocumentPlan } from '@/types/document';
-import { Icon } from '../common/Icon';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { EnlargedPage } from './EnlargedPage';
 import { PreviewPage } from './PreviewPage';
 

@@ -5,8 +5,8 @@ import { useViews } from '@/contexts/ServicesContext';
 import { usePageHtml } from '@/hooks/usePageHtml';
 import { useT } from '@/hooks/useT';
 import type { DocumentPlan } from '@/types/document';
-import { layout } from '../common/layout';
-import { Loaded } from '../common/Loaded';
+import { layout } from '@/components/common/layout';
+import { Loaded } from '@/components/common/Loaded';
 
 export interface PageProps {
   plan: DocumentPlan;

@@ -5,13 +5,13 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { usePrintedPdf, type Printable } from '@/hooks/usePrintedPdf';
 import { useT } from '@/hooks/useT';
 import { formatBytes } from '@/utils/bytes';
-import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Notice } from '../common/Notice';
-import { ProgressBar } from '../common/ProgressBar';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { SizeSheet } from './SizeSheet';
 
 interface SendBarProps extends Printable {

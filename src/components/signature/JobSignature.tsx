@@ -6,12 +6,12 @@ import { useSigning } from '@/hooks/useSigning';
 import { useT } from '@/hooks/useT';
 import { updateJob } from '@/services/jobs/updateJob';
 import { removeSignature } from '@/services/signature/removeSignature';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { layout } from '../common/layout';
-import { Loaded } from '../common/Loaded';
-import { SwitchRow } from '../common/SwitchRow';
-import { DeleteButton } from '../issues/DeleteButton';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { layout } from '@/components/common/layout';
+import { Loaded } from '@/components/common/Loaded';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { DeleteButton } from '@/components/issues/DeleteButton';
 import { SignedBlock } from './SignedBlock';
 
 export function JobSignature({ jobId }: { jobId: string }) {

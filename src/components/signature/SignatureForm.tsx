@@ -7,9 +7,9 @@ import type { useSignatureForm } from '@/hooks/useSignatureForm';
 import { useT } from '@/hooks/useT';
 import type { SignaturePadHandle } from '@/services/ports/views';
 import type { JobRecord } from '@/types/job';
-import { FormField } from '../common/FormField';
-import { layout } from '../common/layout';
-import { Txt } from '../common/Txt';
+import { FormField } from '@/components/common/FormField';
+import { layout } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
 import { SigningSummary } from './SigningSummary';
 
 interface SignatureFormProps {

@@ -4,9 +4,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import type { Signing } from '@/services/signature/loadSigning';
 import { formatDate, formatDateTime } from '@/utils/dates';
-import { Notice } from '../common/Notice';
-import { StoredImage } from '../common/StoredImage';
-import { Txt } from '../common/Txt';
+import { Notice } from '@/components/common/Notice';
+import { StoredImage } from '@/components/common/StoredImage';
+import { Txt } from '@/components/common/Txt';
 
 export function SignedBlock({ signing }: { signing: Signing }) {
   const t = useT();

@@ -8,10 +8,10 @@ import { sectionLabel } from '@/report/jobLabels';
 import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
 import type { JobRecord } from '@/types/job';
 import { formatLongDate } from '@/utils/dates';
-import { CheckTally } from '../checks/CheckTally';
-import { Card } from '../common/Card';
-import { Txt } from '../common/Txt';
-import { PhotoThumb } from '../photos/PhotoThumb';
+import { CheckTally } from '@/components/checks/CheckTally';
+import { Card } from '@/components/common/Card';
+import { Txt } from '@/components/common/Txt';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 /** What the customer signs for: the property, date, photos and checks. */
 export function SigningSummary({ record: { job, photos, checks } }: { record: JobRecord }) {

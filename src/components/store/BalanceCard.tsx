@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, shadows, space } from '@/constants/theme';
 import { useCredits } from '@/hooks/useCredits';
 import { useT } from '@/hooks/useT';
-import { IconTile } from '../common/IconTile';
-import { layout } from '../common/layout';
-import { Txt } from '../common/Txt';
+import { IconTile } from '@/components/common/IconTile';
+import { layout } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
 
 export function BalanceCard() {
   const t = useT();

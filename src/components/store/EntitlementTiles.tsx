@@ -4,11 +4,11 @@ import { palette, space, type Tone } from '@/constants/theme';
 import { useCredits } from '@/hooks/useCredits';
 import { usePro } from '@/hooks/usePro';
 import { useT } from '@/hooks/useT';
-import { cardSurface } from '../common/Card';
-import { Icon, type IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { cardSurface } from '@/components/common/Card';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { RestoreButton } from './RestoreButton';
 
 interface TileProps {

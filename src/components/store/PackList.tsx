@@ -2,11 +2,11 @@ import { PRODUCT_CREDITS } from '@tsuzuri/contract';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { layout } from '../common/layout';
-import { Notice } from '../common/Notice';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { layout } from '@/components/common/layout';
+import { Notice } from '@/components/common/Notice';
+import { Txt } from '@/components/common/Txt';
 import type { OfferProps } from './offer';
 
 export function PackList({ products, buying, onBuy }: OfferProps) {

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { usePro } from '@/hooks/usePro';
 import { useT } from '@/hooks/useT';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
-import { Pill } from '../common/Pill';
-import { Txt } from '../common/Txt';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
+import { Txt } from '@/components/common/Txt';
 import type { OfferProps } from './offer';
 
 const BENEFITS = ['cover', 'layouts', 'summary', 'monthly', 'clients'] as const;

@@ -2,7 +2,7 @@ import { toast } from 'sonner-native';
 import { useAction } from '@/hooks/useAction';
 import { useT } from '@/hooks/useT';
 import { restorePurchases } from '@/services/purchases/purchase';
-import { Button } from '../common/Button';
+import { Button } from '@/components/common/Button';
 
 export function RestoreButton() {
   const t = useT();

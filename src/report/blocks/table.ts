@@ -4,11 +4,11 @@ import { place, textBlock, type Block } from '../page/block';
 import { hasText } from '../text/printable';
 import { centred, styles } from '../text/styles';
 
-export const CELL_PADDING = { x: 2, y: 1.4 } as const;
+const CELL_PADDING = { x: 2, y: 1.4 } as const;
 /** In a taller row, which a page break may cut, cells start at the top. */
 const TALLEST_CENTRED_ROW = 40;
 
-export interface Cell {
+interface Cell {
   width: number;
   content: Block;
   tinted?: boolean;

@@ -25,7 +25,7 @@ const LOGO = { width: 50, height: 20 } as const;
 const MOST_LARGE_LINES = 3;
 const LEAST_GAP = 6;
 
-export interface CoverContent {
+interface CoverContent {
   addressee: string;
   title: string;
   fields: Field[];

@@ -6,7 +6,7 @@ import type { DocumentContext, JobContent } from '../jobContent';
 import type { Block } from '../page/block';
 import { centred, styles } from '../text/styles';
 
-export interface IndexEntry {
+interface IndexEntry {
   content: JobContent;
   openIssues: number;
   page: number;

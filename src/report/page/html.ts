@@ -13,7 +13,7 @@ import type {
 import { turned } from '../printCopy';
 import type { FontUse } from './pageFonts';
 
-export interface PageAssets {
+interface PageAssets {
   fonts: (FontUse & { base64: string })[];
   /** JPEG for photos and PNG for pictures, in base64. A picture whose file is gone has no entry. */
   images: Map<Shape, string>;

@@ -3,7 +3,7 @@ import { Inflate, strFromU8 } from 'fflate';
 import { LARGEST_ENTRY_BYTES } from '@/constants/storage';
 import type { FileReader } from '../ports/files';
 
-export type ArchiveFault = 'foreign' | 'cut' | 'altered' | 'newer' | 'unsafePath' | 'oversized';
+type ArchiveFault = 'foreign' | 'cut' | 'altered' | 'newer' | 'unsafePath' | 'oversized';
 
 /** Why an archive is refused, and the entry at fault if there is one. */
 export class ArchiveError extends Error {

@@ -17,7 +17,7 @@ const SAMPLE_PHOTOS = 8;
 /** Roughly what fonts and the seal, and each page's text and rules, add to a PDF. */
 const OVERHEAD_BYTES = { document: 150_000, page: 3_000 };
 
-export interface PrintedDocument {
+interface PrintedDocument {
   /** In the cache's outbox. */
   path: string;
   byteSize: number;

@@ -9,7 +9,7 @@ import { warmCopies } from './warmCopies';
 /** `uri` is the camera's temporary file, which it may still be writing. */
 type Shot = PhotoDetails & { uri: string | Promise<string> };
 
-export interface Capture {
+interface Capture {
   id: string;
   /** Null if the job was deleted meanwhile. If it rejects, the picture waits in the inbox for another try. */
   stored: Promise<Photo | null>;

@@ -38,7 +38,7 @@ export async function originalUri(services: Services, photo: Photo): Promise<str
   return services.files.documents.uri(photo.filePath);
 }
 
-export const marksKey = ({ marks }: Pick<Photo, 'marks'>) =>
+const marksKey = ({ marks }: Pick<Photo, 'marks'>) =>
   marks.length > 0 ? digestOf(marks).slice(0, 20) : 'plain';
 
 /** Makes a cached file unless it is there. Callers who ask at the same time share the work. */

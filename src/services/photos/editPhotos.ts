@@ -11,7 +11,7 @@ export const wordingRules = z.object({
   area: optionalText(MAX_AREA_CHARACTERS),
 });
 
-export type PhotoChanges = Partial<Pick<Photo, 'caption' | 'area' | 'excluded' | 'rotation' | 'marks'>>;
+type PhotoChanges = Partial<Pick<Photo, 'caption' | 'area' | 'excluded' | 'rotation' | 'marks'>>;
 
 /** Gives every one of the photos the same values. */
 export async function editPhotos({ database, now }: Services, ids: string[], changes: PhotoChanges) {

@@ -3,7 +3,7 @@ import type { Photo } from '@/types/photo';
 import type { Services } from '../services';
 import { cachedCopy } from './copies';
 
-export interface RecipientImageSpec {
+interface RecipientImageSpec {
   longEdge: number;
   quality: number;
   /** Turns the pixels, for a reader that can't apply the user's rotation itself. */

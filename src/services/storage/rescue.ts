@@ -6,7 +6,7 @@ import { partSizeFor, splitIntoParts, totalOf, writePart, type Load } from '../a
 import type { Services } from '../services';
 import { listFolders } from './usage';
 
-export type RescueParts = (Load & { path: string })[][];
+type RescueParts = (Load & { path: string })[][];
 
 export async function planRescue(services: Services): Promise<RescueParts> {
   const files = await listFolders(services.files.documents, [...RECORD_FOLDERS, ...PHOTO_FOLDERS]);

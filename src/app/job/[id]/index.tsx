@@ -1,7 +1,8 @@
+import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { Loaded } from '@/components/common/Loaded';
 import { Screen } from '@/components/common/Screen';
 import { JobActionBar } from '@/components/jobs/detail/JobActionBar';
-import { JobBody, JobBodySkeleton } from '@/components/jobs/detail/JobBody';
+import { JobBody } from '@/components/jobs/detail/JobBody';
 import { JobMenu } from '@/components/jobs/detail/JobMenu';
 import { useJob, useJobId } from '@/hooks/useJob';
 import { useT } from '@/hooks/useT';
@@ -17,7 +18,7 @@ export default function JobDetailScreen() {
       actions={job.isSuccess && <JobMenu jobId={jobId} />}
       footer={job.isSuccess && <JobActionBar jobId={jobId} />}
     >
-      <Loaded query={job} skeleton={<JobBodySkeleton />}>
+      <Loaded query={job} skeleton={<CardSkeleton padded />}>
         {() => <JobBody key={jobId} jobId={jobId} />}
       </Loaded>
     </Screen>

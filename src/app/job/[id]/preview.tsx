@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { IconButton } from '@/components/common/IconButton';
 import { Loaded } from '@/components/common/Loaded';
 import { Screen } from '@/components/common/Screen';
-import { PaddedSkeleton } from '@/components/issues/PaddedSkeleton';
 import { ExportSheet } from '@/components/preview/ExportSheet';
 import { GapNotes } from '@/components/preview/GapNotes';
 import { LayoutPicker } from '@/components/preview/LayoutPicker';
@@ -40,7 +40,7 @@ export default function PreviewScreen() {
         plan && <SendBar plan={plan} jobIds={[jobId]} outdated={query.isFetching} onReplan={query.refetch} />
       }
     >
-      <Loaded query={query} skeleton={<PaddedSkeleton />}>
+      <Loaded query={query} skeleton={<CardSkeleton padded />}>
         {(preview) => (
           <PageList plan={preview.plan}>
             <LayoutPicker value={preview.layout} onChange={(layout) => update.run(jobId, { layout })} />

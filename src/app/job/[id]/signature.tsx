@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { layout } from '@/components/common/layout';
 import { Loaded } from '@/components/common/Loaded';
 import { Screen } from '@/components/common/Screen';
-import { PaddedSkeleton } from '@/components/issues/PaddedSkeleton';
 import { SignatureForm } from '@/components/signature/SignatureForm';
 import { useJobId, useJobRecord } from '@/hooks/useJob';
 import { useSignatureForm } from '@/hooks/useSignatureForm';
@@ -28,7 +28,7 @@ export default function SignatureScreen() {
     <Screen scroll={false} title={t('signature.title')} footer={query.data && footer}>
       {/* On iOS a stroke from left to right would otherwise swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <Loaded query={query} skeleton={<PaddedSkeleton />}>
+      <Loaded query={query} skeleton={<CardSkeleton padded />}>
         {(record) => <SignatureForm record={record} form={form} padRef={padRef} />}
       </Loaded>
     </Screen>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { JobChecks } from '@/components/checks/JobChecks';
-import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { JobIssues } from '@/components/issues/JobIssues';
 import { JobPhotoList } from '@/components/photos/JobPhotoList';
 import { JobSignature } from '@/components/signature/JobSignature';
@@ -26,15 +25,6 @@ export function JobBody({ jobId }: { jobId: string }) {
   );
 }
 
-export function JobBodySkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      <CardSkeleton />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   blocks: { gap: space.md },
-  skeleton: { padding: space.md },
 });

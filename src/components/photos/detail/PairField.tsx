@@ -2,7 +2,7 @@ import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { findPairs, phaseOf, photosInPhase } from '@/report/photoPairs';
 import type { Photo } from '@/types/photo';
-import { Labelled } from '../../common/Labelled';
+import { Labelled } from '@/components/common/Labelled';
 import { PhotoStrip } from '../PhotoStrip';
 
 interface PairFieldProps {

@@ -6,8 +6,8 @@ import { useOriginalUri } from '@/hooks/usePhotoUri';
 import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
-import { Button } from '../../common/Button';
-import { layout } from '../../common/layout';
+import { Button } from '@/components/common/Button';
+import { layout } from '@/components/common/layout';
 
 export function PhotoActionBar({ photo, isOnlyPhoto }: { photo: Photo; isOnlyPhoto: boolean }) {
   const { id, jobId } = photo;

@@ -4,7 +4,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { usePhotoCursor } from '@/hooks/usePhotoCursor';
 import { useT } from '@/hooks/useT';
 import { formatDateTime } from '@/utils/dates';
-import { Screen } from '../../common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { NoPhotoScreen } from '../NoPhotoScreen';
 import { Stage } from '../Stage';
 import { PhotoActionBar } from './PhotoActionBar';

@@ -6,7 +6,7 @@ import type { PhotoCursor } from '@/hooks/usePhotoCursor';
 import { useT } from '@/hooks/useT';
 import { fitPhoto } from '@/report/printCopy';
 import type { Size } from '@/types/document';
-import { IconButton } from '../../common/IconButton';
+import { IconButton } from '@/components/common/IconButton';
 import { LargePhoto } from '../LargePhoto';
 import { onStage } from '../Stage';
 import { useSwipeAndZoom } from './useSwipeAndZoom';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { layout } from '../../common/layout';
-import { Txt } from '../../common/Txt';
+import { layout } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
 
 interface SectionHeadingProps {
   label: string;

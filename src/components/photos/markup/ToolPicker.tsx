@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { MARK_TOOLS, type MarkTool } from '@/services/photos/markEditor';
-import { buttonLooks } from '../../common/Button';
-import { tick } from '../../common/haptics';
-import { Icon, type IconName } from '../../common/Icon';
-import { Tappable } from '../../common/Tappable';
-import { Txt } from '../../common/Txt';
+import { buttonLooks } from '@/components/common/Button';
+import { tick } from '@/components/common/haptics';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 
 const ICONS: Record<MarkTool, IconName> = {
   circle: 'ellipse-outline',

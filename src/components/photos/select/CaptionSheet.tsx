@@ -5,11 +5,11 @@ import { useAction } from '@/hooks/useAction';
 import { useT } from '@/hooks/useT';
 import { editPhotos, withPhrase, wordingRules } from '@/services/photos/editPhotos';
 import { rememberPhrase } from '@/services/phrases';
-import { Button } from '../../common/Button';
-import { FormField } from '../../common/FormField';
-import { Notice } from '../../common/Notice';
-import { Sheet } from '../../common/Sheet';
-import { PhraseChips } from '../../phrases/PhraseChips';
+import { Button } from '@/components/common/Button';
+import { FormField } from '@/components/common/FormField';
+import { Notice } from '@/components/common/Notice';
+import { Sheet } from '@/components/common/Sheet';
+import { PhraseChips } from '@/components/phrases/PhraseChips';
 
 interface CaptionSheetProps {
   jobId: string;
