@@ -63,6 +63,18 @@ test('the network pings nobody, and reports only real changes', () => {
   expect(listener.mock.calls.flat()).toEqual([true, false, true]);
 });
 
+test('a network that Android cannot name counts as online', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const network = createNetwork();
+  const answers = [];
+  for (const type of ['unknown', 'none']) {
+    jest.mocked(NetInfo.fetch).mockResolvedValueOnce({ type, isConnected: false } as never);
+    answers.push(await network.isOnline());
+  }
+  platform.restore();
+  expect(answers).toEqual([true, false]);
+});
+
 test('location is asked for only when the caller says so', async () => {
   const unasked = {
     status: Location.PermissionStatus.UNDETERMINED,

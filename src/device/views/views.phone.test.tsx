@@ -72,6 +72,13 @@ test('the preview fits the page to its width and runs no scripts', () => {
   });
 });
 
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])('the preview starts anew on %s', (event) => {
+  render(<HtmlPreview html="<p>" contentWidth={794} label="Page 1" />);
+  const dead = screen.UNSAFE_getByType(WebView);
+  fireEvent(dead, event);
+  expect(screen.UNSAFE_getByType(WebView) === dead).toBe(false);
+});
+
 test('picking a day keeps the time of day', () => {
   const onPick = jest.fn();
   const value = new Date(2027, 0, 31, 9, 30).getTime();
