@@ -2,6 +2,7 @@ import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import type { Issue } from '@/types/findings';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
+import { foldText } from '@/utils/foldText';
 import type { Db } from './database';
 import { issues, jobs, photos } from './schema';
 
@@ -39,14 +40,19 @@ const earlierVisitIds = ({ id, previousJobId, createdAt }: Job) => sql`
   select id from series where id <> ${id}`;
 
 /** What earlier visits left open when this one began, whether or not it has been resolved since. */
-export const selectCarriedIssues = (db: Db, job: Job) =>
-  selectEntries(
+export async function selectCarriedIssues(db: Db, job: Job) {
+  const entries = await selectEntries(
     db,
     and(
       sql`${issues.jobId} in (${earlierVisitIds(job)})`,
       or(eq(issues.status, 'open'), gte(issues.resolvedAt, job.createdAt)),
     ),
   );
+  // A repeat that was given another property is another customer's report.
+  return entries.filter((entry) =>
+    ['', foldText(job.propertyName)].includes(foldText(entry.job.propertyName)),
+  );
+}
 
 export const selectIssue = async (db: Db, id: string): Promise<Issue | null> =>
   (await db.select().from(issues).where(eq(issues.id, id)))[0] ?? null;

@@ -1,5 +1,5 @@
-import { loadJobPhotos } from '@/services/photos/jobPhotos';
 import { loadJob } from '@/services/jobRecord';
+import { loadJobPhotos } from '@/services/photos/jobPhotos';
 import type { Section } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import { useStored } from './useStored';

@@ -11,7 +11,8 @@ export function useLeaveGuard(dirty: boolean, question?: Question) {
   const askToDiscard = useAskToDiscard();
   const saved = useRef(false);
   usePreventRemove(dirty, async ({ data }) => {
-    if (saved.current || (await (question ? ask(question) : askToDiscard()))) navigation.dispatch(data.action);
+    if (saved.current || (await (question ? ask(question) : askToDiscard())))
+      navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;

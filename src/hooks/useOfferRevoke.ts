@@ -4,15 +4,15 @@ import { useAsk } from './useAsk';
 import { useRevokeLinks } from './useRevokeLinks';
 import { useT } from './useT';
 
-/** Call the result after masking or leaving out photos. It asks only if a live link still shows them. */
-export function useOfferRevoke(jobId: string): () => Promise<void> {
+/** Call the result after masking, leaving out or deleting photos. It asks only if a live link still shows them. */
+export function useOfferRevoke(jobId: string) {
   const t = useT();
   const ask = useAsk();
   const find = useAction(findExposingLinks);
   const revoke = useRevokeLinks();
 
-  return async () => {
-    const links = await find.run(jobId);
+  return async (deletedIds?: string[]) => {
+    const links = await find.run(jobId, deletedIds);
     if (!links?.length) return;
     const count = links.length;
     const confirmed = await ask({

@@ -33,7 +33,7 @@ export function usePhotoActions(jobId: string) {
     });
     if (!confirmed || !(await mayChange())) return undefined;
     const deleted = await deletePhotos(services, ids);
-    void offerRevoke();
+    void offerRevoke(ids);
     return deleted;
   });
   const shift = useAction((services, ids: string[], direction: Direction) =>

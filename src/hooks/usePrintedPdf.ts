@@ -47,6 +47,8 @@ export function usePrintedPdf({ plan, jobIds, onReplan }: Printable, size: PdfSi
   const file = printed?.plan === plan && printed.size === size && !task.busy ? printed : undefined;
   async function share() {
     if (!file) return;
+    // The system can empty the cache while the preview is open.
+    if (!(await files.cache.size(file.path))) return print();
     sharedPath.current = file.path;
     await send({ path: file.path, mimeType: PDF_MIME_TYPE, jobIds });
   }

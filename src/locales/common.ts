@@ -14,6 +14,7 @@ export const common = {
   retry: { ja: 'もう一度試す', en: 'Try again' },
   seePro: { ja: 'Proの内容を見る', en: 'See Pro' },
   save: { ja: '保存', en: 'Save' },
+  toJobs: { ja: '案件一覧へ', en: 'Go to your jobs' },
   cannotShow: { ja: '表示できませんでした', en: 'This couldn’t be shown' },
   addressee: {
     label: { ja: '宛名', en: 'Addressee' },

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { pendingQueue } from '@/db/pendingWork';

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { isDeepStrictEqual } from 'node:util';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { SqlConnection } from '@/db/connection';
 import { migrate } from '@/db/migrate';

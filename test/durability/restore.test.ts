@@ -31,6 +31,18 @@ function watchedShares() {
 }
 
 describe('merging', () => {
+  test('keeps the later signature, though the earlier one’s text was edited after it', async () => {
+    const [office, van] = [newPhone(), newPhone()];
+    const { job } = await addSampleJob(office);
+    await restore(van, await backUp(office));
+    await sign(van, job.id);
+    const { signature } = await loadJobRecord(van, job.id);
+    await saveJobText(office, job.id, 'edited that evening');
+
+    await restore(van, await backUp(office));
+    expect((await loadJobRecord(van, job.id)).signature?.imagePath).toBe(signature?.imagePath);
+  });
+
   test('adds what is missing and keeps newer work', async () => {
     const [office, van] = [newPhone(), newPhone()];
     const { job, issue } = await addSampleJob(office);

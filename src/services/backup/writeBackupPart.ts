@@ -11,7 +11,6 @@ import { sharesUnderWay } from '../links/revoke';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import { loadLocale } from '../preferences';
 import type { Services } from '../services';
-import { describePhoto, jobFolderName, photoFileName, sectionOf } from './names';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -22,6 +21,7 @@ import {
   type Manifest,
   type StoredFile,
 } from './format';
+import { describePhoto, jobFolderName, photoFileName, sectionOf } from './names';
 import type { BackupPlan, JobSlice } from './planBackup';
 
 interface Packing {

@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
 import { MONTHLY_MAX_DAYS, MONTHLY_MAX_JOBS } from '@/constants/documents';
 import { selectJobsBetween } from '@/db/monthly';
+import { jobTitle } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import { AppError } from '@/utils/errors';
 import { foldText } from '@/utils/foldText';
 import { listClients } from '../clients';
+import { loadLocale } from '../preferences';
 import type { Services } from '../services';
 
 /** Any instant of the first day and of the last. Both days count whole, in the phone's zone. */
@@ -34,18 +36,29 @@ export function jobCountProblem(jobs: number): AppError | null {
     : null;
 }
 
+/** Beside jobs that name a recipient, one that names none may be anyone's, unless it is at the same property. */
+function strangersAmong(jobs: Job[]): Job[] {
+  const addressed = jobs.filter(({ clientId, addressee }) => clientId || addressee);
+  if (addressed.length === 0) return [];
+  const known = new Set(addressed.map(({ propertyName }) => foldText(propertyName)).filter(Boolean));
+  return jobs.filter((job) => !addressed.includes(job) && !known.has(foldText(job.propertyName)));
+}
+
 /** Who the jobs are for, if that is more than one client or addressee. Otherwise empty. */
 export async function mixedRecipients(services: Services, jobs: Job[]): Promise<string[]> {
   const clientIds = new Set(jobs.map(({ clientId }) => clientId).filter(Boolean));
   const addressees = new Set(jobs.map(({ addressee }) => foldText(addressee)).filter(Boolean));
   // A client with no addressee, beside an addressee with no client, makes two as well.
   const isLinked = jobs.some(({ clientId, addressee }) => clientId && addressee);
-  if (clientIds.size + addressees.size <= (isLinked ? 2 : 1)) return [];
+  const strangers = strangersAmong(jobs);
+  if (strangers.length === 0 && clientIds.size + addressees.size <= (isLinked ? 2 : 1)) return [];
 
   const clientNames = new Map((await listClients(services)).map(({ id, name }) => [id, name]));
   const names = jobs.map(({ clientId, addressee }) => {
     const client = clientNames.get(clientId ?? '') ?? '';
     return addressees.size > 1 ? addressee || client : client || addressee;
   });
-  return [...new Set(names)].filter(Boolean);
+  const locale = await loadLocale(services);
+  const properties = strangers.map((job) => job.propertyName || jobTitle(job, locale));
+  return [...new Set([...names, ...properties])].filter(Boolean);
 }

@@ -3,6 +3,7 @@ import { pagesHtml } from '@/report/page/html';
 import { pageFonts } from '@/report/page/pageFonts';
 import { printCopySpec } from '@/report/printCopy';
 import type { DocumentPlan, Page, PhotoShape, PictureShape, Sharpness } from '@/types/document';
+import { AppError } from '@/utils/errors';
 import { perApp } from '../perApp';
 import { recipientImage } from '../photos/recipientImage';
 import type { Folder } from '../ports/files';
@@ -37,7 +38,10 @@ export async function shapeFile(
           await recipientImage(services, shape.photo, printCopySpec(shape.photo, shape.slot, sharpness)),
         ]
       : [documents, shape];
-  return { shape, folder, path, byteSize: (await folder.size(path)) ?? 0 };
+  const byteSize = (await folder.size(path)) ?? 0;
+  // The cache was emptied this instant. Carrying on would print an empty slot.
+  if (byteSize === 0 && shape.kind === 'photo') throw new AppError('documents.errors.printFailed');
+  return { shape, folder, path, byteSize };
 }
 
 export async function readyPage(services: Services, page: Page, sharpness: Sharpness): Promise<ReadyPage> {

@@ -89,6 +89,11 @@ test('an issue carried through several visits counts once', async () => {
 
 test.each([
   ['one addressee, written two ways', [{ addressee: 'ｻｸﾗ管理御中' }, { addressee: 'サクラ管理 御中' }], []],
+  [
+    'one property, addressed once',
+    [{ addressee: 'サクラ管理 御中', propertyName: '桜台' }, { propertyName: '桜台' }],
+    [],
+  ],
   ['two addressees', [{ addressee: '青葉 御中' }, { addressee: '若葉 御中' }], ['青葉 御中', '若葉 御中']],
   [
     'two clients',
@@ -97,6 +102,11 @@ test.each([
       { clientId: 'west', addressee: '青葉 御中' },
     ],
     ['East', 'West'],
+  ],
+  [
+    'a client and an unaddressed property',
+    [{ clientId: 'east' }, { propertyName: '青葉' }],
+    ['East', '青葉'],
   ],
   ['a client and a stranger', [{ clientId: 'east' }, { addressee: '若葉 御中' }], ['East', '若葉 御中']],
 ])('the cover is addressed only to a single recipient: %s', async (_, recipients, names) => {

@@ -3,6 +3,7 @@ import { deletions } from '@/db/schema';
 import { drawPhotoFile } from '../../../test/support/photos';
 import { testServices } from '../../../test/support/services';
 import { createJob } from '../jobs/createJob';
+import { updateJob } from '../jobs/updateJob';
 import { importPhoto } from '../photos/importPhoto';
 import { deleteIssue } from './deleteIssue';
 import { listJobIssues, listOpenIssues } from './listIssues';
@@ -120,4 +121,17 @@ describe('repeat visits', () => {
     expect(await carriedTo(march)).toEqual(['february']);
     expect(await carriedTo(february)).toEqual([]);
   });
+});
+
+test('a repeat that is given another property carries none of the first one’s issues', async () => {
+  const { services, visit, carriedTo } = setUp();
+  const january = await visit('01-10');
+  await updateJob(services, january, { propertyName: 'コーポ青葉 201' });
+  await saveIssue(services, { jobId: january, description: 'leak' });
+  const february = await visit('02-10', january);
+
+  await updateJob(services, february, { propertyName: 'コーポ青葉２０１' });
+  expect(await carriedTo(february)).toEqual(['leak']);
+  await updateJob(services, february, { propertyName: 'メゾン桜台' });
+  expect(await carriedTo(february)).toEqual([]);
 });

@@ -53,19 +53,17 @@ test('deleting offline says that the link stays live, and revokes it once online
   const now = services.now();
   const link = { id: 'share', revokeKey: 'key' };
   await services.database.write((db) =>
-    db
-      .insert(shareLinks)
-      .values({
-        ...link,
-        jobId,
-        url: '',
-        token: '',
-        digest: '',
-        photoMasks: {},
-        createdAt: now,
-        expiresAt: now + 1e9,
-        updatedAt: now,
-      }),
+    db.insert(shareLinks).values({
+      ...link,
+      jobId,
+      url: '',
+      token: '',
+      digest: '',
+      photoMasks: {},
+      createdAt: now,
+      expiresAt: now + 1e9,
+      updatedAt: now,
+    }),
   );
 
   services.phone.setOnline(false);

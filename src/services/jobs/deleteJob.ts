@@ -22,7 +22,7 @@ export async function deleteJob(services: Services, jobId: string): Promise<{ li
     await deleteJobRow(db, job, now);
     return { photoIds: photos.map(({ id }) => id), liveLinks: await queueJobRevokes(db, jobId, now) };
   });
-  await removeDeletedFiles(services);
-  await removeCopies(services, photoIds);
+  // The job is gone whatever happens to its files, and start-up removes any that are left.
+  await Promise.allSettled([removeDeletedFiles(services), removeCopies(services, photoIds)]);
   return { linksStayLive: liveLinks > 0 && (await sendPendingRevokes(services)) > 0 };
 }

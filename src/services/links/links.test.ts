@@ -11,6 +11,7 @@ import { loadJobRecord } from '../jobRecord';
 import { createJob } from '../jobs/createJob';
 import { deleteJob } from '../jobs/deleteJob';
 import { updateJob } from '../jobs/updateJob';
+import { deletePhotos } from '../photos/deletePhotos';
 import { editPhotos } from '../photos/editPhotos';
 import { importPhoto } from '../photos/importPhoto';
 import { ServerError } from '../ports/server';
@@ -191,6 +192,15 @@ describe('afterwards', () => {
     expect(await exposedAfter({ marks: [mask(0.4), { ...mask(0.7), kind: 'circle' } as Mark] })).toBe(0);
     expect(await exposedAfter({ marks: [mask(0.4), mask(0.7)] })).toBe(1);
     expect(await exposedAfter({ marks: [], excluded: true })).toBe(1);
+  });
+
+  test('a link that shows a photo just deleted is offered for revoking', async () => {
+    const { s, jobId, photo, addPhoto, share } = await setUp();
+    await share();
+    const later = await addPhoto();
+    await deletePhotos(s, [photo.id, later.id]);
+    expect(await findExposingLinks(s, jobId, [later.id])).toEqual([]);
+    expect(await findExposingLinks(s, jobId, [photo.id])).toHaveLength(1);
   });
 
   test('a revoke waits through no signal and a failing server until it is confirmed', async () => {

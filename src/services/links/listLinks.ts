@@ -1,5 +1,4 @@
 import { selectLiveLinks, type LiveLink } from '@/db/links';
-import { documentOptions } from '../documents/documentOptions';
 import { loadJobRecord } from '../jobRecord';
 import type { Services } from '../services';
 import { sharedDigest } from './sharedState';
@@ -13,6 +12,6 @@ export async function listLinks(services: Services, jobId: string): Promise<JobL
   const record = await loadJobRecord(services, jobId);
   const links = await services.database.read((db) => selectLiveLinks(db, services.now(), jobId));
   if (links.length === 0) return [];
-  const digest = sharedDigest(record, await documentOptions(services, record.job));
+  const digest = await sharedDigest(services, record);
   return links.map((link) => ({ ...link, outdated: link.digest !== digest }));
 }

@@ -4,6 +4,7 @@ import { IMAGES_AT_ONCE, STORED_PHOTO } from '@/constants/photos';
 import type { ShownPhoto } from '@/report/jobContent';
 import type { DocumentPlan } from '@/types/document';
 import type { TaskOptions } from '@/types/task';
+import { AppError } from '@/utils/errors';
 import { checkpoint } from '@/utils/tasks';
 import { documentOptions } from '../documents/documentOptions';
 import { loadJobContent } from '../documents/loadContent';
@@ -57,9 +58,14 @@ export async function prepareShare(services: Services, jobId: string, task: Task
   const { content } = await loadJobContent(services, jobId, locale);
 
   const files: OutgoingFile[] = await outgoingPhotos(services, content.photos, half(task, 0));
-  const pictures = { [SEAL_FILE]: options.issuer.sealPath, [SIGNATURE_FILE]: record.signature?.imagePath };
-  for (const [name, path] of Object.entries(pictures)) {
-    if (path) files.push(await outgoing(services, name, documents, path));
+  const pictures = [
+    { name: SEAL_FILE, path: options.issuer.sealPath, ifLost: 'links.errors.sealLost' },
+    { name: SIGNATURE_FILE, path: record.signature?.imagePath, ifLost: 'links.errors.signatureLost' },
+  ] as const;
+  for (const { name, path, ifLost } of pictures) {
+    if (!path) continue;
+    if (!(await documents.size(path))) throw new AppError(ifLost);
+    files.push(await outgoing(services, name, documents, path));
   }
   const { path: pdfPath } = await printDocument(services, plan, 'standard', half(task, 1));
   files.push(await outgoing(services, SHARE_PDF_NAME, cache, pdfPath));
@@ -68,7 +74,7 @@ export async function prepareShare(services: Services, jobId: string, task: Task
     report: sharedReport(content, options, locale),
     files,
     pdfPath,
-    digest: sharedDigest(record, options),
+    digest: await sharedDigest(services, record),
     photoMasks: photoMasksOf([...content.photos.map(({ photo }) => photo), ...printedPhotos(plan)]),
     photosLeftOut: plan.unreadablePhotos.length,
   };

@@ -1,9 +1,11 @@
 import { jobText } from '@/report/jobLabels';
-import type { DocumentOptions } from '@/types/document';
 import type { JobRecord } from '@/types/job';
 import type { ShareLink } from '@/types/link';
 import type { Photo } from '@/types/photo';
 import { digestOf } from '@/utils/digest';
+import { documentOptions } from '../documents/documentOptions';
+import { loadOpenIssues } from '../documents/loadContent';
+import type { Services } from '../services';
 
 // Values by position, never whole objects: a restore may hand back the same record with its keys reordered.
 const marksOf = ({ marks }: Photo) =>
@@ -18,11 +20,9 @@ const maskKeys = (photo: Photo) =>
     .map((mask) => digestOf(mask).slice(0, 12));
 
 /** A digest of the parts of a job that a link shows. The app's language and the job's status are not among them. */
-export function sharedDigest(
-  { job, photos, checks, issues, signature }: JobRecord,
-  options: DocumentOptions,
-) {
-  const listedIssues = options.issueSummary ? issues.filter(({ status }) => status === 'open') : [];
+export async function sharedDigest(services: Services, { job, photos, checks, signature }: JobRecord) {
+  const options = await documentOptions(services, job);
+  const { openIssues } = await loadOpenIssues(services, options.issueSummary ? [job.id] : []);
   return digestOf([
     [job.title, job.templateId, job.propertyName, job.address, job.addressee, job.createdAt, jobText(job)],
     [options.layout, job.customerAbsent, signature?.signerName, signature?.signedAt],
@@ -34,7 +34,7 @@ export function sharedDigest(
         marksOf(photo),
       ]),
     checks.map((check) => [check.area, check.label, check.result, check.reading, check.note, check.photoId]),
-    listedIssues.map((issue) => [issue.description, issue.priority, issue.photoId]),
+    openIssues.map(({ issue }) => [issue.description, issue.priority, issue.photoId]),
   ]);
 }
 

@@ -91,8 +91,9 @@ test('a shot that a full disk holds back is stored once there is room', async ()
   expect(await photos()).toEqual([]);
 
   resize.mockRestore();
-  expect(await finishInbox(services)).toBe(0);
+  await whenShotsStored(services);
   expect(await photos()).toHaveLength(1);
+  expect(await finishInbox(services)).toBe(0);
 });
 
 test('an after that was held back doesn’t take the place of its retake', async () => {

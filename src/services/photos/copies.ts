@@ -56,7 +56,9 @@ function ensure(services: Services, path: string, make: () => Promise<ImageFile>
 async function decoding(services: Services, photo: Photo, work: () => Promise<ImageFile>) {
   const { inTurn, failedIds } = workshopOf(services);
   try {
-    return await inTurn(work);
+    const image = await inTurn(work);
+    failedIds.delete(photo.id);
+    return image;
   } catch (cause) {
     if (isDiskFull(cause)) throw cause;
     failedIds.add(photo.id);

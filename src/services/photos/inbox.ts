@@ -30,10 +30,11 @@ export function whileStoring<Result>(services: Services, work: Promise<Result>):
   return work;
 }
 
-/** Await it before reading a job for a recipient, or a shot taken a moment ago would be missing. */
+/** Await it before reading a job for a recipient, or it would miss a shot just taken or held back by a full disk. */
 export async function whenShotsStored(services: Services) {
   const { storing } = inboxOf(services);
   while (storing.size > 0) await Promise.allSettled([...storing]);
+  await storeWaiting(services);
 }
 
 /** Runs work once the pictures that are now waiting have been stored. */

@@ -6,6 +6,12 @@ import { compareRows } from './mergeRows';
 
 const asRows = (signature?: Signature | null) => (signature ? [{ ...signature, id: signature.jobId }] : []);
 
+/** Of two signings the later wins, although editing a job's text also touches its signature's row. */
+function datedBySigning(held?: Signature | null, saved?: Signature | null) {
+  if (!held || !saved || held.imagePath === saved.imagePath) return held;
+  return { ...held, updatedAt: saved.updatedAt + held.signedAt - saved.signedAt };
+}
+
 export async function compareJob(db: Db, saved: JobFile) {
   const held = await selectJobRecord(db, saved.job.id);
   return {
@@ -14,7 +20,12 @@ export async function compareJob(db: Db, saved: JobFile) {
     photos: await compareRows(db, 'photos', saved.photos, held?.photos ?? []),
     checks: await compareRows(db, 'checks', saved.checks, held?.checks ?? []),
     issues: await compareRows(db, 'issues', saved.issues, held?.issues ?? []),
-    signatures: await compareRows(db, 'signatures', asRows(saved.signature), asRows(held?.signature)),
+    signatures: await compareRows(
+      db,
+      'signatures',
+      asRows(saved.signature),
+      asRows(datedBySigning(held?.signature, saved.signature)),
+    ),
   };
 }
 

@@ -1,8 +1,8 @@
 import { checkpoint } from '@/utils/tasks';
 import type { StoredFile } from '../backup/format';
 import type { Services } from '../services';
-import type { Backup } from './openBackup';
 import { notePlacedFiles } from './journal';
+import type { Backup } from './openBackup';
 
 /** What each step of one restore works with. */
 export interface Restoring {

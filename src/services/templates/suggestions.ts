@@ -1,6 +1,6 @@
 import { DEFAULT_TEMPLATE, findBuiltInTemplate } from '@/constants/templates';
-import { selectJobAreas } from '@/db/jobs';
 import { selectJob } from '@/db/jobRecord';
+import { selectJobAreas } from '@/db/jobs';
 import { loadLocale } from '../preferences';
 import type { Services } from '../services';
 
