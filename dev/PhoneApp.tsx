@@ -1,9 +1,9 @@
-import Constants from 'expo-constants';
-import Storage from 'expo-sqlite/kv-store';
 import { DrawingStage } from '@/device/DrawingStage';
 import { createDeviceServices } from '@/device/services';
 import { deviceViews } from '@/device/views';
 import { Root } from '@/Root';
+import Constants from 'expo-constants';
+import Storage from 'expo-sqlite/kv-store';
 import { devAddresses } from './addresses';
 import type { StateStorage } from './paid/savedState';
 import { createStandInBilling } from './paid/standInBilling';

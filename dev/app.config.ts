@@ -1,5 +1,5 @@
-import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { join } from 'node:path';
 import app from '../app.json';
 
 const { name, slug, scheme, version, backgroundColor, experiments } = app.expo;

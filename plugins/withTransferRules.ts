@@ -1,6 +1,6 @@
+import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 
 // The `file` domain is the documents folder, with the database and the photos. Naming only that leaves out
 // the install token, which is in `sharedpref`. Android never copies caches.

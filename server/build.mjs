@@ -1,6 +1,6 @@
 // Bundles our own code, contract/ included, into dist/. Libraries are left to node_modules.
-import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
+import { readFileSync } from 'node:fs';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 

@@ -1,6 +1,6 @@
-import { resolve } from 'node:path';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
+import { resolve } from 'node:path';
 import type { Settings } from './settings';
 
 /** A folder, or the operator's S3-compatible store if the settings name one. */

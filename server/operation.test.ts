@@ -1,5 +1,5 @@
-import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
+import { readdir } from 'node:fs/promises';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { newCaller } from '../dev/server/caller';
 import { outlinePdf, sampleShare, type SampleShare } from '../dev/server/sampleShare';

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { ConfigContext } from 'expo/config';
 import type { AndroidManifest, ExportedConfig, InfoPlist } from 'expo/config-plugins';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import configure from '../app.config';
 import app from '../app.json';

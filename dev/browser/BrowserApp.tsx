@@ -1,5 +1,5 @@
-import { use, useEffect } from 'react';
 import { Root } from '@/Root';
+import { use, useEffect } from 'react';
 import { DevPanel } from '../panel/DevPanel';
 import { createControls } from './controls';
 import { prepareInstall } from './install';

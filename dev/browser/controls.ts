@@ -1,9 +1,9 @@
-import { fromByteArray } from 'base64-js';
-import { router } from 'expo-router';
 import { loadJobRecord } from '@/services/jobRecord';
 import { savePreferences } from '@/services/preferences';
 import { refreshEntitlement } from '@/services/purchases/entitlement';
 import type { Preferences } from '@/types/preferences';
+import { fromByteArray } from 'base64-js';
+import { router } from 'expo-router';
 import type { JobsFile } from '../samples/jobsFile';
 import { loadJobsFile } from '../samples/loadJobsFile';
 import { bytesOf, fetchBlob } from './blobStore';

@@ -1,8 +1,8 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_NAME } from '@/constants/databaseFile';
 import { createDatabase, type Database } from '@/db/database';
 import { connectSqlite } from '@/device/sqlite';
 import { sleep } from '@/utils/tasks';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { switches } from './switches';
 
 export const deleteBrowserDatabase = () => deleteDatabaseAsync(DATABASE_NAME);

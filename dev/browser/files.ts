@@ -1,5 +1,5 @@
-import { fromByteArray } from 'base64-js';
 import type { Files, Folder } from '@/services/ports/files';
+import { fromByteArray } from 'base64-js';
 import { bytesOf, fetchBlob, keysBelow, toBlob, withBlobs } from './blobStore';
 import { switches } from './switches';
 

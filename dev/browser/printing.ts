@@ -1,6 +1,6 @@
-import { fromByteArray } from 'base64-js';
 import { fontAsset } from '@/device/fontAsset';
 import type { Fonts, Printer } from '@/services/ports/printing';
+import { fromByteArray } from 'base64-js';
 import { bytesOf, fetchBlob } from './blobStore';
 import { switches } from './switches';
 

@@ -1,5 +1,5 @@
-import { createRoot } from 'react-dom/client';
 import type { ShareOutcome, ShareSheet } from '@/services/ports/system';
+import { createRoot } from 'react-dom/client';
 import { ShareDialog, type Shared } from '../panel/ShareDialog';
 import { bytesOf, fetchBlob, toBlob } from './blobStore';
 import { switches } from './switches';

@@ -1,6 +1,6 @@
-import { useSyncExternalStore } from 'react';
 import type { PurchaseOutcome } from '@/services/ports/paid';
 import type { ShareOutcome } from '@/services/ports/system';
+import { useSyncExternalStore } from 'react';
 
 /** What the pretend phone does. The dev panel and the browser tests set these. */
 export interface Switches {

@@ -1,11 +1,11 @@
 // Cuts our own slice of the font, and writes the tables that documents are measured with.
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { create, type Font } from 'fontkit';
-import subsetFont from 'subset-font';
 import { CUT_SLICE, FONT_WEIGHTS, SEAL_FONT_FILE, sliceFileName } from '@/constants/documents';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
 import { documents } from '@/locales/documents';
+import { create, type Font } from 'fontkit';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import subsetFont from 'subset-font';
 import { FONT_FOLDER, fontModule, fontPath, resolveModule } from './fontPath';
 
 const SOURCE_FOLDER = path.join(__dirname, '../../src');

@@ -1,3 +1,6 @@
+import type { Geocoder, ShareService } from '@/services/ports/links';
+import { ServerError } from '@/services/ports/server';
+import { throwIfCancelled } from '@/utils/tasks';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import {
@@ -9,9 +12,6 @@ import {
   type CreatedShare,
   type NewShare,
 } from '@tsuzuri/contract';
-import type { Geocoder, ShareService } from '@/services/ports/links';
-import { ServerError } from '@/services/ports/server';
-import { throwIfCancelled } from '@/utils/tasks';
 import { readFile, type FileSource } from './readFile';
 import { SAMPLE_ADDRESSES } from './sampleAddresses';
 

@@ -1,5 +1,5 @@
-import Libsql from 'libsql';
 import type { SqlConnection, SqlValue } from '@/db/connection';
+import Libsql from 'libsql';
 
 export interface NodeConnection extends SqlConnection {
   close(): void;

@@ -1,8 +1,8 @@
+import type { FileEntry, Files, Folder } from '@/services/ports/files';
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import type { FileEntry, Files, Folder } from '@/services/ports/files';
 
 /** Node's services take a `file:` URI or a plain path. */
 export const pathOf = (uri: string) => (uri.startsWith('file:') ? fileURLToPath(uri) : uri);

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import type { Fonts } from '@/services/ports/printing';
+import { readFile } from 'node:fs/promises';
 import { fontPath } from '../fonts/fontPath';
 
 export const nodeFonts: Fonts = {

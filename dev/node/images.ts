@@ -1,5 +1,5 @@
-import sharp, { type Sharp } from 'sharp';
 import type { Encoding, ImageFile, Images } from '@/services/ports/images';
+import sharp, { type Sharp } from 'sharp';
 import { sizedSvg } from '../standIns/sizedSvg';
 import { pathOf, type WriteTemporary } from './files';
 

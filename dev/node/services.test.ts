@@ -1,6 +1,6 @@
+import { loadPreferences, savePreferences } from '@/services/preferences';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { loadPreferences, savePreferences } from '@/services/preferences';
 import { readPdf } from '../../test/support/pdf';
 import { drawPhoto, drawPhotoFile, rotationOf } from '../../test/support/photos';
 import { colourAt, readPixels } from '../../test/support/pixels';

@@ -1,9 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
-import { dirname, join } from 'node:path';
 import { DATABASE_PATH } from '@/constants/databaseFile';
 import { createDatabase } from '@/db/database';
 import type { Services } from '@/services/services';
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { createStandInBilling } from '../paid/standInBilling';
 import { createMemoryServer } from '../standIns/memoryServer';
 import { createPhone, type Phone } from '../standIns/phone';

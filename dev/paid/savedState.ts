@@ -1,5 +1,5 @@
-import pLimit from 'p-limit';
 import type { Secrets } from '@/services/ports/system';
+import pLimit from 'p-limit';
 
 /** Where a stand-in keeps its state. It must outlast a reinstall, as a store account and a server do. */
 export type StateStorage = Secrets;

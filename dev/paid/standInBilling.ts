@@ -1,6 +1,6 @@
-import type { ProductId } from '@tsuzuri/contract';
 import type { Billing, Credits, PurchaseOutcome, StoreFront, StorePurchase } from '@/services/ports/paid';
 import { createBilling } from '@/services/purchases/createBilling';
+import type { ProductId } from '@tsuzuri/contract';
 import { memoryStorage, savedState, type StateStorage } from './savedState';
 
 const PRICES: Record<ProductId, string> = {

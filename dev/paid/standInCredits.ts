@@ -1,6 +1,6 @@
-import { PRODUCT_CREDITS, productOfSku } from '@tsuzuri/contract';
 import type { Credits } from '@/services/ports/paid';
 import { AppError } from '@/utils/errors';
+import { PRODUCT_CREDITS, productOfSku } from '@tsuzuri/contract';
 import { cannedPolish } from './cannedPolish';
 import { memoryStorage, savedState } from './savedState';
 import { readTestReceipt } from './testReceipt';

@@ -1,12 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { prettifyError, ZodError } from 'zod';
 import { translator } from '@/locales';
 import { loadLocale } from '@/services/preferences';
 import type { Services } from '@/services/services';
 import { formatBytes } from '@/utils/bytes';
 import { AppError, describeError } from '@/utils/errors';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { prettifyError, ZodError } from 'zod';
 import { createNodeServices } from '../node/services';
 import { writeReport } from './writeReport';
 

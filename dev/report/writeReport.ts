@@ -1,5 +1,3 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, extname, resolve } from 'node:path';
 import { makeWorkbook } from '@/services/documents/makeWorkbook';
 import { findMonthlyJobs } from '@/services/documents/monthlyRules';
 import { planJobDocument } from '@/services/documents/planJobDocument';
@@ -8,6 +6,8 @@ import { printDocument } from '@/services/documents/printDocument';
 import { loadJobRecord } from '@/services/jobRecord';
 import { loadPreferences } from '@/services/preferences';
 import type { Services } from '@/services/services';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, extname, resolve } from 'node:path';
 import type { NodeServices } from '../node/services';
 import { jobsFileSchema } from '../samples/jobsFile';
 import { JobsFileError, loadJobsFile } from '../samples/loadJobsFile';

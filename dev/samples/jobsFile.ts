@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
-import { z } from 'zod';
 import { DEFAULT_TEMPLATE } from '@/constants/templates';
 import { CHECK_RESULTS, ISSUE_STATUSES, PRIORITIES } from '@/types/findings';
 import { JOB_STATUSES, LAYOUTS } from '@/types/job';
 import { ROTATIONS } from '@/types/photo';
 import { CALENDARS, LANGUAGES, PDF_SIZES } from '@/types/preferences';
+import dayjs from 'dayjs';
+import { z } from 'zod';
 
 /** Left out or null, a field takes the app's default. */
 const optional = <Schema extends z.ZodType>(schema: Schema) =>

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { SHARE_PDF_NAME, type NewShare, type SharedReport } from '@tsuzuri/contract';
+import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 
 export interface SampleShare extends NewShare {

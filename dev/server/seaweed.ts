@@ -1,7 +1,7 @@
+import { S3 } from '@aws-sdk/client-s3';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { S3 } from '@aws-sdk/client-s3';
 import { freePort, startProcess } from './serverProcess';
 
 const Bucket = 'shares';

@@ -1,6 +1,6 @@
+import { formatBytes } from '@/utils/bytes';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { formatBytes } from '@/utils/bytes';
 import { ROOT, runExpo } from './expo';
 
 const OUTPUT = join(ROOT, 'out/bundle');

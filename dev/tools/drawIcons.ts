@@ -1,6 +1,6 @@
 // Draws the app's icons: a stitch-bound report (つづり) with a site photo and a seal on its cover.
-import sharp from 'sharp';
 import { palette } from '@/constants/theme';
+import sharp from 'sharp';
 
 const { steel, steelInk, steelTint, card, line, vermilion } = palette;
 

@@ -1,6 +1,6 @@
+import fc from 'fast-check';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { listeningServer, outcome, type ListeningServer } from '../test/listening';
 import { loadAddressFiles } from './loadFiles';

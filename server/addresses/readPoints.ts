@@ -1,6 +1,6 @@
+import { parse } from 'csv-parse';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
-import { parse } from 'csv-parse';
 import type { AddressPoint } from './savePoints';
 
 /** In the order that an address is written. */

@@ -1,5 +1,5 @@
-import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { userInfo } from 'node:os';
 import pg from 'pg';
 import { migrateDatabase } from './migrate';
 import { isOutage } from './outage';

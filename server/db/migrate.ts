@@ -1,6 +1,6 @@
-import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { join } from 'node:path';
 import pg from 'pg';
 
 // One level up from this file and from the built bundle in dist/ alike.

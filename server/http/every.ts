@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Repeats background work for as long as the server listens. Shutdown signals a round and waits for it. */
 export function every(

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { installSchema } from '@tsuzuri/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { rateLimitHook } from '../http/rateLimit';
 import { hashSecret, newSecret } from '../secrets';

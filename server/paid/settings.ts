@@ -1,6 +1,6 @@
+import { POLISH_TIMEOUT_MS } from '@tsuzuri/contract';
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { POLISH_TIMEOUT_MS } from '@tsuzuri/contract';
 import { z } from 'zod';
 
 /** Leaves time for the server's refusal to reach the app before the app gives up. */

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { PolishStatus } from '@tsuzuri/contract';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { wallets } from '../credits/schema';
 import { appendEntry, selectWalletOf, walletIdOf, walletTransaction } from '../credits/wallets';

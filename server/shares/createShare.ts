@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { findExceededLimit, SHARE_LIFETIME_MS, type CreatedShare, type NewShare } from '@tsuzuri/contract';
+import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { hashSecret, newSecret } from '../secrets';

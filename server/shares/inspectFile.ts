@@ -1,5 +1,5 @@
-import type { FileHandle } from 'node:fs/promises';
 import { mediaTypeOf, SHARE_LIMITS, startsLikeItsType, type ListedFile } from '@tsuzuri/contract';
+import type { FileHandle } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { HttpError } from '../http/errors';

@@ -1,6 +1,6 @@
+import { and, eq, isNull } from 'drizzle-orm';
 import type { FileHandle } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { inspectFile } from './inspectFile';

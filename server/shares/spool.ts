@@ -1,9 +1,9 @@
+import type { ListedFile } from '@tsuzuri/contract';
 import { createHash, randomUUID } from 'node:crypto';
 import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import type { ListedFile } from '@tsuzuri/contract';
 import { HttpError } from '../http/errors';
 import { longerThanListed, notAsListed } from './refusals';
 

@@ -1,7 +1,7 @@
+import { authorizationOf } from '@tsuzuri/contract';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { authorizationOf } from '@tsuzuri/contract';
 import { devPaidParts } from '../../dev/paid/serverParts';
 import { devSettings } from '../../dev/server/settings';
 import { createServer, type ServerParts } from '../app';

@@ -3,8 +3,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Overlays } from '@/components/common/Overlays';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { StartupGate } from '@/components/shell/StartupGate';
-import { StoredDataProvider } from '@/contexts/StoredDataProvider';
 import { OverlayProvider } from '@/contexts/OverlayContext';
+import { StoredDataProvider } from '@/contexts/StoredDataProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

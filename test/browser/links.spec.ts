@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import type { BrowserContext, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { expect, test as appTest } from '../support/app';
 import type { AppDriver } from '../support/AppDriver';
 import { readPdf } from '../support/pdf';

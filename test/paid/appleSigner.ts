@@ -1,5 +1,5 @@
-import { createSign, generateKeyPairSync, randomUUID, X509Certificate } from 'node:crypto';
 import jsrsasign from 'jsrsasign';
+import { createSign, generateKeyPairSync, randomUUID, X509Certificate } from 'node:crypto';
 
 export const BUNDLE_ID = 'test.tsuzuri';
 const APP_APPLE_ID = 1234567890;

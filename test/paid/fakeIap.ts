@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
 import type { StoreName } from '@tsuzuri/contract';
 import type { Product, Purchase } from 'expo-iap';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import type { Iap } from '@/device/billing/iap';
 import type { AppleSigner } from './appleSigner';
 import type { PlayMock } from './playMock';

@@ -39,7 +39,6 @@ function callerAt(url: string, authorization: string) {
   };
 }
 
-
 async function start() {
   const apple = createAppleSigner();
   const [storage, play, model] = await Promise.all([testStorage(), startPlayMock(), startModelMock()]);

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { OAuth2Client } from 'google-auth-library';
+import { randomUUID } from 'node:crypto';
 import { serveOnLoopback } from './loopback';
 
 const PACKAGE_NAME = 'test.tsuzuri';

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
-import { useState } from 'react';
 import { onDay } from '@/device/views/onDay';
 import { translator } from '@/locales';
 import type { DatePickerProps } from '@/services/ports/views';
+import dayjs from 'dayjs';
+import { useState } from 'react';
 import { SystemDialog } from '../../panel/SystemDialog';
 
 export function DatePicker({ value, label, language, onPick, onDismiss }: DatePickerProps) {

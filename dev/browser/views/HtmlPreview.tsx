@@ -1,6 +1,6 @@
+import type { HtmlPreviewProps } from '@/services/ports/views';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HtmlPreviewProps } from '@/services/ports/views';
 
 export function HtmlPreview({ html, contentWidth, label }: HtmlPreviewProps) {
   const [room, setRoom] = useState({ width: 0, height: 0 });

@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef, useState, type PointerEvent } from 'react';
 import { palette } from '@/constants/theme';
 import type { SignaturePadProps } from '@/services/ports/views';
+import { useImperativeHandle, useRef, useState, type PointerEvent } from 'react';
 import { bytesOf, fetchBlob } from '../blobStore';
 import { drawOnCanvas } from '../draw';
 import { fill } from './fill';

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { SensorFrame } from '@/device/views/SensorFrame';
 import { Viewfinder as Webcam } from '@/device/views/Viewfinder';
 import type { ViewfinderProps, ViewfinderState } from '@/services/ports/views';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { cameraPicture } from '../cameraPictures';
 import { useSwitches } from '../switches';
 import { fill } from './fill';

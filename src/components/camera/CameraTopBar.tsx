@@ -1,10 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { useGoBack } from '@/hooks/useGoBack';
-import type { ShotPlan } from '@/hooks/useShotPlan';
-import { useT } from '@/hooks/useT';
-import type { ViewfinderProps } from '@/services/ports/views';
 import { tick } from '@/components/common/haptics';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
@@ -12,6 +7,11 @@ import { layout } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
 import { AreaSheet } from '@/components/photos/AreaSheet';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { ShotPlan } from '@/hooks/useShotPlan';
+import { useT } from '@/hooks/useT';
+import type { ViewfinderProps } from '@/services/ports/views';
 
 type Lights = Pick<ViewfinderProps, 'flash' | 'torch'>;
 

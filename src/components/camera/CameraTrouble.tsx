@@ -1,12 +1,12 @@
 import { Linking, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useImportPictures } from '@/hooks/useImportPictures';
 import { useT } from '@/hooks/useT';
 import { AppError } from '@/utils/errors';
-import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen } from '@/components/common/Screen';
 
 interface CameraTroubleProps {
   state: 'denied' | 'unavailable';

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
-import { turned } from '@/report/printCopy';
-import type { Size } from '@/types/document';
-import type { Photo, Rotation } from '@/types/photo';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { layout } from '@/components/common/layout';
 import { LargePhoto } from '@/components/photos/LargePhoto';
 import { onStage } from '@/components/photos/Stage';
+import { space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import { turned } from '@/report/printCopy';
+import type { Size } from '@/types/document';
+import type { Photo, Rotation } from '@/types/photo';
 
 const PERCENT = { first: 40, step: 20, most: 60 };
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import type { JobPhotos } from '@/hooks/useJobPhotos';
-import type { ShotPlan } from '@/hooks/useShotPlan';
-import { useT } from '@/hooks/useT';
-import type { Translate } from '@/locales';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { layout } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
 import { PhotoThumb } from '@/components/photos/PhotoThumb';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import type { JobPhotos } from '@/hooks/useJobPhotos';
+import type { ShotPlan } from '@/hooks/useShotPlan';
+import { useT } from '@/hooks/useT';
+import type { Translate } from '@/locales';
 import { MatchSheet } from './MatchSheet';
 
 function describeWalk(t: Translate, { target, waiting }: ShotPlan) {

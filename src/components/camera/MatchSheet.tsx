@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
-import type { JobPhotos } from '@/hooks/useJobPhotos';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { TileRow } from '@/components/photos/list/TileRow';
 import { usePhotoGrid } from '@/components/photos/list/usePhotoGrid';
+import { space } from '@/constants/theme';
+import type { JobPhotos } from '@/hooks/useJobPhotos';
+import { useT } from '@/hooks/useT';
 
 interface MatchSheetProps {
   job: JobPhotos;

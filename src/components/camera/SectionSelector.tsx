@@ -1,14 +1,14 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { tick } from '@/components/common/haptics';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import { photosBySection } from '@/report/photoSections';
-import { tick } from '@/components/common/haptics';
-import { Tappable } from '@/components/common/Tappable';
-import { Txt } from '@/components/common/Txt';
 
 interface SectionSelectorProps {
   job: JobPhotos;

@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { layout } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { latestShot, rotateLatestShot } from '@/services/photos/latestShot';
-import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
-import { layout } from '@/components/common/layout';
-import { Tappable } from '@/components/common/Tappable';
-import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 interface ShutterRowProps {
   job: JobPhotos;

@@ -2,9 +2,9 @@ import type { Dispatch, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
+import { IconButton } from '@/components/common/IconButton';
 import { space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { IconButton } from '@/components/common/IconButton';
 
 // Of the camera's whole range. A power of two, so that the steps add up to exactly 0 and 1.
 const STEP = 1 / 8;

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
-import { useAreas } from '@/hooks/useAreas';
 import { Chip } from '@/components/common/Chip';
 import { layout } from '@/components/common/layout';
+import { useAreas } from '@/hooks/useAreas';
 
 interface AreaChoicesProps {
   jobId: string;

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { useAction } from '@/hooks/useAction';
-import { useT } from '@/hooks/useT';
-import { groupChecks } from '@/report/checkGroups';
-import { moveArea, moveCheck, type Step } from '@/services/checks/moveChecks';
-import type { CheckItem } from '@/types/findings';
 import type { ButtonVariant } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
+import { useAction } from '@/hooks/useAction';
+import { useT } from '@/hooks/useT';
+import { groupChecks } from '@/report/checkGroups';
+import { moveArea, moveCheck, type Step } from '@/services/checks/moveChecks';
+import type { CheckItem } from '@/types/findings';
 
 /** Order is no part of what was signed, so nothing here asks about the signature. */
 export function CheckArranger({ jobId, checks }: { jobId: string; checks: CheckItem[] }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
+import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IssueSheet } from '@/components/issues/IssueSheet';
 import { useJobIssues } from '@/hooks/useIssues';
 import { useT } from '@/hooks/useT';
 import { groupChecks } from '@/report/checkGroups';
 import { isRaised, issueFromCheck } from '@/services/checks/issueFromCheck';
 import type { CheckItem } from '@/types/findings';
-import { Card } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
-import { IssueSheet } from '@/components/issues/IssueSheet';
 import { CheckRow } from './CheckRow';
 import { CheckTally } from './CheckTally';
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, space, TOUCH_SIZE } from '@/constants/theme';
-import { useMarkChecks } from '@/hooks/useChecks';
-import { useT } from '@/hooks/useT';
-import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
-import type { CheckItem } from '@/types/findings';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
 import { Pill } from '@/components/common/Pill';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, space, TOUCH_SIZE } from '@/constants/theme';
+import { useMarkChecks } from '@/hooks/useChecks';
+import { useT } from '@/hooks/useT';
+import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
+import type { CheckItem } from '@/types/findings';
 import { ResultButtons } from './ResultButtons';
 
 interface CheckRowProps {

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
+import { FormField } from '@/components/common/FormField';
+import { Labelled } from '@/components/common/Labelled';
+import { Sheet } from '@/components/common/Sheet';
+import { EditorFooter } from '@/components/issues/EditorFooter';
+import { PhotoChooser } from '@/components/photos/PhotoChooser';
 import { MAX_CHECK_CHARACTERS } from '@/constants/findings';
 import { useAction } from '@/hooks/useAction';
 import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import { useT } from '@/hooks/useT';
 import { deleteCheck } from '@/services/checks/deleteCheck';
 import { BLANK_CHECK, checkSchema, saveCheck, type CheckDraft } from '@/services/checks/saveCheck';
-import { FormField } from '@/components/common/FormField';
-import { Labelled } from '@/components/common/Labelled';
-import { Sheet } from '@/components/common/Sheet';
-import { EditorFooter } from '@/components/issues/EditorFooter';
-import { PhotoChooser } from '@/components/photos/PhotoChooser';
 import { AreaChoices } from './AreaChoices';
 import { ResultButtons } from './ResultButtons';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
 import { RESULT_MARKS, RESULT_TONES } from '@/constants/findings';
 import { useT } from '@/hooks/useT';
 import { CHECK_RESULTS, type CheckItem } from '@/types/findings';
-import { layout } from '@/components/common/layout';
-import { Pill } from '@/components/common/Pill';
 
 interface CheckTallyProps {
   checks: CheckItem[];

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useChecks, useMarkChecks } from '@/hooks/useChecks';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Loaded } from '@/components/common/Loaded';
+import { useChecks, useMarkChecks } from '@/hooks/useChecks';
+import { useT } from '@/hooks/useT';
 import { CheckTally } from './CheckTally';
 
 export function JobChecks({ jobId }: { jobId: string }) {

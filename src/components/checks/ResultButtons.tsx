@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { tick } from '@/components/common/haptics';
+import { Tappable } from '@/components/common/Tappable';
 import { GIVEN_RESULTS, RESULT_TONES } from '@/constants/findings';
 import { palette, radius, space, tones, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import type { CheckResult } from '@/types/findings';
-import { tick } from '@/components/common/haptics';
-import { Tappable } from '@/components/common/Tappable';
 import { ResultMark } from './ResultMark';
 
 interface ResultButtonsProps {

@@ -19,7 +19,7 @@ export function EmptyState({ icon, tone, title, hint, children }: EmptyStateProp
     <View style={styles.box}>
       <IconTile icon={icon} tone={tone} size={80} />
       <View style={styles.words}>
-        <Txt variant="title" centered>
+        <Txt variant="title" role="heading" aria-level={2} centered>
           {title}
         </Txt>
         {!!hint && (

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { useT } from '@/hooks/useT';
-import { describeError } from '@/utils/errors';
+import { describeError, isAppError } from '@/utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -12,7 +13,11 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
       title={t('common.cannotShow')}
       hint={describeError(t, error)}
     >
-      <Button label={t('common.retry')} icon="refresh" variant="tinted" onPress={onRetry} />
+      {isAppError(error, 'common.errors.jobGone') ? (
+        <Button label={t('common.toJobs')} variant="tinted" onPress={() => router.dismissTo('/')} />
+      ) : (
+        <Button label={t('common.retry')} icon="refresh" variant="tinted" onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

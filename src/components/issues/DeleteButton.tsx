@@ -1,6 +1,6 @@
+import { IconButton } from '@/components/common/IconButton';
 import { useAsk } from '@/hooks/useAsk';
 import { useT } from '@/hooks/useT';
-import { IconButton } from '@/components/common/IconButton';
 
 interface DeleteButtonProps {
   subject: 'issues' | 'checks' | 'signature';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
+import { useT } from '@/hooks/useT';
 import { DeleteButton } from './DeleteButton';
 
 interface EditorFooterProps {

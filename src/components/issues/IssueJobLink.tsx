@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
+import { ListRow } from '@/components/common/ListRow';
 import { useAskToDiscard } from '@/hooks/useAsk';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
-import { ListRow } from '@/components/common/ListRow';
 
 interface IssueJobLinkProps {
   job: Job;

@@ -1,4 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { tick } from '@/components/common/haptics';
+import { Icon } from '@/components/common/Icon';
+import { layout } from '@/components/common/layout';
+import { Pill } from '@/components/common/Pill';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 import { PRIORITY_TONES } from '@/constants/findings';
 import { palette, space, TOUCH_SIZE } from '@/constants/theme';
 import type { IssueEntry } from '@/db/issues';
@@ -7,13 +14,6 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import { formatDate } from '@/utils/dates';
-import { tick } from '@/components/common/haptics';
-import { Icon } from '@/components/common/Icon';
-import { layout } from '@/components/common/layout';
-import { Pill } from '@/components/common/Pill';
-import { Tappable } from '@/components/common/Tappable';
-import { Txt } from '@/components/common/Txt';
-import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 interface IssueRowProps {
   entry: IssueEntry;

@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { FormField } from '@/components/common/FormField';
+import { Segmented } from '@/components/common/Segmented';
+import { Sheet } from '@/components/common/Sheet';
+import { PhotoChooser } from '@/components/photos/PhotoChooser';
 import { MAX_ISSUE_CHARACTERS } from '@/constants/findings';
 import { useAction } from '@/hooks/useAction';
 import { useT } from '@/hooks/useT';
 import { deleteIssue } from '@/services/issues/deleteIssue';
 import { BLANK_ISSUE, issueSchema, saveIssue, type IssueDraft } from '@/services/issues/saveIssue';
 import { ISSUE_STATUSES, PRIORITIES } from '@/types/findings';
-import { FormField } from '@/components/common/FormField';
-import { Segmented } from '@/components/common/Segmented';
-import { Sheet } from '@/components/common/Sheet';
-import { ChipGroup } from '@/components/common/ChipGroup';
 import { EditorFooter } from './EditorFooter';
-import { PhotoChooser } from '@/components/photos/PhotoChooser';
 
 interface IssueSheetProps {
   draft: IssueDraft;

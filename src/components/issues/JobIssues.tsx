@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { palette } from '@/constants/theme';
-import type { IssueEntry } from '@/db/issues';
-import { useJobIssues } from '@/hooks/useIssues';
-import { useT } from '@/hooks/useT';
-import type { IssueDraft } from '@/services/issues/saveIssue';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Loaded } from '@/components/common/Loaded';
 import { Pill } from '@/components/common/Pill';
 import { Txt } from '@/components/common/Txt';
+import { palette } from '@/constants/theme';
+import type { IssueEntry } from '@/db/issues';
+import { useJobIssues } from '@/hooks/useIssues';
+import { useT } from '@/hooks/useT';
+import type { IssueDraft } from '@/services/issues/saveIssue';
 import { IssueRow } from './IssueRow';
 import { IssueSheet } from './IssueSheet';
 

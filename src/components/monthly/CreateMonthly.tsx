@@ -1,4 +1,11 @@
 import { useState } from 'react';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Sheet } from '@/components/common/Sheet';
+import { PageList } from '@/components/preview/PageList';
+import { SendBar } from '@/components/preview/SendBar';
+import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 import type { MonthlyFilter } from '@/hooks/useMonthlySelection';
 import { useT } from '@/hooks/useT';
 import { useTask } from '@/hooks/useTask';
@@ -7,13 +14,6 @@ import { planMonthlyDocument } from '@/services/documents/planMonthlyDocument';
 import type { DocumentPlan } from '@/types/document';
 import type { Job } from '@/types/job';
 import { describeError } from '@/utils/errors';
-import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { Sheet } from '@/components/common/Sheet';
-import { PageList } from '@/components/preview/PageList';
-import { SendBar } from '@/components/preview/SendBar';
-import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 
 interface Planned {
   plan: DocumentPlan;

@@ -1,10 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, TOUCH_SIZE } from '@/constants/theme';
-import { useLocale } from '@/hooks/useLocale';
-import { useT } from '@/hooks/useT';
-import { jobTitle } from '@/report/jobLabels';
-import type { Job } from '@/types/job';
-import { formatDate } from '@/utils/dates';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -12,6 +6,12 @@ import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, TOUCH_SIZE } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useT } from '@/hooks/useT';
+import { jobTitle } from '@/report/jobLabels';
+import type { Job } from '@/types/job';
+import { formatDate } from '@/utils/dates';
 
 interface MonthlyJobsProps {
   jobs: Job[];

@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { Card } from '@/components/common/Card';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { DateField } from '@/components/common/DateField';
+import { Segmented } from '@/components/common/Segmented';
 import { useServices } from '@/contexts/ServicesContext';
 import { useClients } from '@/hooks/useClients';
 import { wholeMonth, type MonthlyFilter } from '@/hooks/useMonthlySelection';
 import { useT } from '@/hooks/useT';
 import { formatIsoDate } from '@/utils/dates';
-import { Card } from '@/components/common/Card';
-import { ChipGroup } from '@/components/common/ChipGroup';
-import { DateField } from '@/components/common/DateField';
-import { Segmented } from '@/components/common/Segmented';
 
 const isSameDay = (a: number, b: number) => formatIsoDate(a) === formatIsoDate(b);
 

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Button } from '@/components/common/Button';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { FormField } from '@/components/common/FormField';
+import { Sheet } from '@/components/common/Sheet';
 import { MAX_AREA_CHARACTERS } from '@/constants/photos';
 import { useAreas } from '@/hooks/useAreas';
 import { useT } from '@/hooks/useT';
 import { wordingRules } from '@/services/photos/editPhotos';
 import { foldText } from '@/utils/foldText';
-import { Button } from '@/components/common/Button';
-import { ChipGroup } from '@/components/common/ChipGroup';
-import { FormField } from '@/components/common/FormField';
-import { Sheet } from '@/components/common/Sheet';
 
 interface AreaSheetProps {
   jobId: string;

@@ -1,11 +1,11 @@
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { Field } from '@/components/common/Field';
+import { PhraseChips } from '@/components/phrases/PhraseChips';
 import { MAX_CAPTION_CHARACTERS } from '@/constants/photos';
 import { space } from '@/constants/theme';
 import type { useCaption } from '@/hooks/useCaption';
 import { useT } from '@/hooks/useT';
 import { withPhrase } from '@/services/photos/editPhotos';
-import { Field } from '@/components/common/Field';
-import { PhraseChips } from '@/components/phrases/PhraseChips';
 
 interface CaptionFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   jobId: string;

@@ -1,3 +1,5 @@
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
 import { useCaption } from '@/hooks/useCaption';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
@@ -6,8 +8,6 @@ import { usePhotoCursor, type PhotoCursor } from '@/hooks/usePhotoCursor';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import { sectionOf } from '@/report/photoSections';
-import { Button } from '@/components/common/Button';
-import { Screen } from '@/components/common/Screen';
 import { CaptionField } from './CaptionField';
 import { PhotoPager } from './detail/PhotoPager';
 import { NoPhotoScreen } from './NoPhotoScreen';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, radius } from '@/constants/theme';
 import { Icon } from '@/components/common/Icon';
+import { palette, radius } from '@/constants/theme';
 
 /** Lies over a thumbnail that can be chosen: an empty ring, or a frame and a tick. */
 export function ChosenMark({ chosen }: { chosen: boolean }) {

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { Loaded } from '@/components/common/Loaded';
 import { space } from '@/constants/theme';
 import { useImportPictures } from '@/hooks/useImportPictures';
 import { useJobPhotos, type JobPhotos } from '@/hooks/useJobPhotos';
-import { CardSkeleton } from '@/components/common/CardSkeleton';
-import { Loaded } from '@/components/common/Loaded';
 import { PhotoTools } from './list/PhotoTools';
 import { SectionCardRow } from './list/SectionCardRow';
 import { usePhotoGrid } from './list/usePhotoGrid';

@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Icon } from '@/components/common/Icon';
+import { Txt } from '@/components/common/Txt';
 import { palette, space } from '@/constants/theme';
 import { useOriginalUri } from '@/hooks/usePhotoUri';
 import { useT } from '@/hooks/useT';
@@ -9,8 +11,6 @@ import { markPaths } from '@/report/marks';
 import { fitPhoto, turned } from '@/report/printCopy';
 import type { Size } from '@/types/document';
 import type { Photo } from '@/types/photo';
-import { Icon } from '@/components/common/Icon';
-import { Txt } from '@/components/common/Txt';
 
 interface LargePhotoProps {
   photo: Photo;

@@ -1,8 +1,8 @@
-import { useGoBack } from '@/hooks/useGoBack';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useT } from '@/hooks/useT';
 
 export function NoPhotoScreen({ title }: { title: string }) {
   const t = useT();

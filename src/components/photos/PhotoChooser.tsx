@@ -1,7 +1,7 @@
+import { Labelled } from '@/components/common/Labelled';
 import { useJobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { inSectionOrder } from '@/report/photoSections';
-import { Labelled } from '@/components/common/Labelled';
 import { PhotoStrip } from './PhotoStrip';
 
 interface PhotoChooserProps {

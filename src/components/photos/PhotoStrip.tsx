@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tick } from '@/components/common/haptics';
+import { Tappable } from '@/components/common/Tappable';
+import { Txt } from '@/components/common/Txt';
 import { palette, radius, space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoNames } from '@/hooks/usePhotoNames';
 import type { Photo } from '@/types/photo';
-import { tick } from '@/components/common/haptics';
-import { Tappable } from '@/components/common/Tappable';
-import { Txt } from '@/components/common/Txt';
 import { ChosenMark } from './ChosenMark';
 import { PhotoThumb } from './PhotoThumb';
 

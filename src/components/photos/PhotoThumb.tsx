@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { Txt } from '@/components/common/Txt';
 import { palette, radius, space } from '@/constants/theme';
 import { useThumbnailUri } from '@/hooks/usePhotoUri';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
 import { isAppError } from '@/utils/errors';
-import { Icon } from '@/components/common/Icon';
-import { Txt } from '@/components/common/Txt';
 
 interface PhotoThumbProps {
   photo: Photo;

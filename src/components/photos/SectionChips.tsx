@@ -1,8 +1,8 @@
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import type { Section } from '@/types/job';
-import { ChipGroup } from '@/components/common/ChipGroup';
 
 interface SectionChipsProps {
   sections: Section[];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useJobId } from '@/hooks/useJob';
-import { useJobPhotos, type JobPhotos } from '@/hooks/useJobPhotos';
 import { Loaded } from '@/components/common/Loaded';
 import { Screen } from '@/components/common/Screen';
+import { useJobId } from '@/hooks/useJob';
+import { useJobPhotos, type JobPhotos } from '@/hooks/useJobPhotos';
 
 interface WithJobPhotosProps {
   /** Of the screen that shows while loading, or after a failure. */

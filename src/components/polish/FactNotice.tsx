@@ -1,8 +1,8 @@
+import { Notice } from '@/components/common/Notice';
+import { Txt } from '@/components/common/Txt';
 import { palette } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { differingFacts } from '@/services/polish/facts';
-import { Notice } from '@/components/common/Notice';
-import { Txt } from '@/components/common/Txt';
 
 export function FactNotice({ draft, result }: { draft: string; result: string }) {
   const t = useT();

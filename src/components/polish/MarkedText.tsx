@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
+import { Txt } from '@/components/common/Txt';
 import { palette } from '@/constants/theme';
 import type { Span } from '@/services/polish/changes';
-import { Txt } from '@/components/common/Txt';
 
 /** A change gets a line as well as a colour, so that it shows in sunlight and to the colour-blind. */
 export function MarkedText({ spans, change }: { spans: Span[]; change: 'removed' | 'added' }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { useCredits } from '@/hooks/useCredits';
-import { useOpenPolish, useStoredPolish } from '@/hooks/usePolish';
-import { useT } from '@/hooks/useT';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import { useCredits } from '@/hooks/useCredits';
+import { useOpenPolish, useStoredPolish } from '@/hooks/usePolish';
+import { useT } from '@/hooks/useT';
 
 interface PolishButtonProps {
   jobId: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { Screen } from '@/components/common/Screen';
 import { useCredits } from '@/hooks/useCredits';
 import { useT } from '@/hooks/useT';
-import { Screen } from '@/components/common/Screen';
 
 export function PolishFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
   const t = useT();

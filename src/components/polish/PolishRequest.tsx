@@ -1,13 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Txt } from '@/components/common/Txt';
 import { palette, space } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePolishRequest } from '@/hooks/usePolish';
 import { useT } from '@/hooks/useT';
 import { draftError } from '@/services/polish/requestPolish';
 import { describeError } from '@/utils/errors';
-import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
-import { Txt } from '@/components/common/Txt';
 import { PolishFrame } from './PolishFrame';
 import { SideBySide } from './SideBySide';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, space, tones, type Tone } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
 import { cardSurface } from '@/components/common/Card';
 import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
+import { palette, space, tones, type Tone } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 
 function Side({ title, tone, children }: { title: string; tone: Tone; children: ReactNode }) {
   const { ink, tint } = tones[tone];

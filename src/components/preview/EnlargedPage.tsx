@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { Sheet } from '@/components/common/Sheet';
 import { PAGE_PIXELS } from '@/constants/documents';
 import { useT } from '@/hooks/useT';
-import { Sheet } from '@/components/common/Sheet';
 import { PreviewPage, type PageProps } from './PreviewPage';
 
 /** A page at its printed size, since a whole A4 on a phone is too small to proofread. */

@@ -1,4 +1,10 @@
 import { useRouter } from 'expo-router';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { ProPill } from '@/components/common/ProPill';
+import { Sheet } from '@/components/common/Sheet';
+import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 import { WORKBOOK_MIME_TYPE } from '@/constants/documents';
 import { usePro } from '@/hooks/usePro';
 import { useSendReport } from '@/hooks/useSendReport';
@@ -8,12 +14,6 @@ import { ZIP_MIME_TYPE } from '@/services/archive/writeZip';
 import { makePhotoArchive } from '@/services/backup/photoArchive';
 import { makeWorkbook } from '@/services/documents/makeWorkbook';
 import type { ReportFile } from '@/services/sendReport';
-import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { ProPill } from '@/components/common/ProPill';
-import { Sheet } from '@/components/common/Sheet';
-import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
 
 const EXPORTS = ['ledger', 'inspection', 'photos'] as const;
 type Export = (typeof EXPORTS)[number];

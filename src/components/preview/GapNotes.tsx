@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { useJob } from '@/hooks/useJob';
-import { useT } from '@/hooks/useT';
-import type { ReportGaps } from '@/services/jobPreview';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import { useJob } from '@/hooks/useJob';
+import { useT } from '@/hooks/useT';
+import type { ReportGaps } from '@/services/jobPreview';
 
 const GRAVEST_FIRST = ['signature', 'afters', 'tradeName'] as const;
 

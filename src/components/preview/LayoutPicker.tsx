@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { palette, radius, space } from '@/constants/theme';
-import { usePro } from '@/hooks/usePro';
-import { useT } from '@/hooks/useT';
-import { LAYOUTS, type Layout } from '@/types/job';
 import { tick } from '@/components/common/haptics';
 import { ProPill } from '@/components/common/ProPill';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, space } from '@/constants/theme';
+import { usePro } from '@/hooks/usePro';
+import { useT } from '@/hooks/useT';
+import { LAYOUTS, type Layout } from '@/types/job';
 import { LayoutPicture } from './LayoutPicture';
 
 const isFree = (layout: Layout) => layout === 'report';

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
-import type { DocumentPlan } from '@/types/document';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import type { DocumentPlan } from '@/types/document';
 import { EnlargedPage } from './EnlargedPage';
 import { PreviewPage } from './PreviewPage';
 

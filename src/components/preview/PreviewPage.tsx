@@ -1,12 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { layout } from '@/components/common/layout';
+import { Loaded } from '@/components/common/Loaded';
 import { PAGE_PIXELS } from '@/constants/documents';
 import { palette, shadows } from '@/constants/theme';
 import { useViews } from '@/contexts/ServicesContext';
 import { usePageHtml } from '@/hooks/usePageHtml';
 import { useT } from '@/hooks/useT';
 import type { DocumentPlan } from '@/types/document';
-import { layout } from '@/components/common/layout';
-import { Loaded } from '@/components/common/Loaded';
 
 export interface PageProps {
   plan: DocumentPlan;

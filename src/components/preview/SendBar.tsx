@@ -1,10 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { usePreferences } from '@/hooks/usePreferences';
-import { usePrintedPdf, type Printable } from '@/hooks/usePrintedPdf';
-import { useT } from '@/hooks/useT';
-import { formatBytes } from '@/utils/bytes';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
@@ -12,6 +7,11 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
+import { usePreferences } from '@/hooks/usePreferences';
+import { usePrintedPdf, type Printable } from '@/hooks/usePrintedPdf';
+import { useT } from '@/hooks/useT';
+import { formatBytes } from '@/utils/bytes';
 import { SizeSheet } from './SizeSheet';
 
 interface SendBarProps extends Printable {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { Tappable } from '@/components/common/Tappable';
 import { palette, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useT } from '@/hooks/useT';
 import { savePreferences } from '@/services/preferences';
 import { PDF_SIZES, type PdfSize } from '@/types/preferences';
-import { Icon, type IconName } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
-import { Sheet } from '@/components/common/Sheet';
-import { Tappable } from '@/components/common/Tappable';
 
 const ICONS: Record<PdfSize, IconName> = {
   standard: 'print-outline',

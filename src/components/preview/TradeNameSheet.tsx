@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useCompany } from '@/hooks/useCompany';
-import { useT } from '@/hooks/useT';
-import { useTradeNameDraft } from '@/hooks/useTradeNameDraft';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { CompanySeal } from '@/components/settings/CompanySeal';
 import { TradeNameField } from '@/components/settings/TradeNameField';
+import { useCompany } from '@/hooks/useCompany';
+import { useT } from '@/hooks/useT';
+import { useTradeNameDraft } from '@/hooks/useTradeNameDraft';
 
 /** Takes the trade name without leaving the preview. */
 export function TradeNameSheet({ onClose }: { onClose(): void }) {

@@ -1,17 +1,17 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
-import { useAction } from '@/hooks/useAction';
-import { useJob } from '@/hooks/useJob';
-import { useSigning } from '@/hooks/useSigning';
-import { useT } from '@/hooks/useT';
-import { updateJob } from '@/services/jobs/updateJob';
-import { removeSignature } from '@/services/signature/removeSignature';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { layout } from '@/components/common/layout';
 import { Loaded } from '@/components/common/Loaded';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { DeleteButton } from '@/components/issues/DeleteButton';
+import { useAction } from '@/hooks/useAction';
+import { useJob } from '@/hooks/useJob';
+import { useSigning } from '@/hooks/useSigning';
+import { useT } from '@/hooks/useT';
+import { updateJob } from '@/services/jobs/updateJob';
+import { removeSignature } from '@/services/signature/removeSignature';
 import { SignedBlock } from './SignedBlock';
 
 export function JobSignature({ jobId }: { jobId: string }) {

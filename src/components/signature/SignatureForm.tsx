@@ -1,5 +1,8 @@
 import type { Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { FormField } from '@/components/common/FormField';
+import { layout } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
 import { MAX_SIGNER_CHARACTERS } from '@/constants/findings';
 import { palette, radius, space } from '@/constants/theme';
 import { useViews } from '@/contexts/ServicesContext';
@@ -7,9 +10,6 @@ import type { useSignatureForm } from '@/hooks/useSignatureForm';
 import { useT } from '@/hooks/useT';
 import type { SignaturePadHandle } from '@/services/ports/views';
 import type { JobRecord } from '@/types/job';
-import { FormField } from '@/components/common/FormField';
-import { layout } from '@/components/common/layout';
-import { Txt } from '@/components/common/Txt';
 import { SigningSummary } from './SigningSummary';
 
 interface SignatureFormProps {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/common/Notice';
+import { StoredImage } from '@/components/common/StoredImage';
+import { Txt } from '@/components/common/Txt';
 import { palette, radius } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import type { Signing } from '@/services/signature/loadSigning';
 import { formatDate, formatDateTime } from '@/utils/dates';
-import { Notice } from '@/components/common/Notice';
-import { StoredImage } from '@/components/common/StoredImage';
-import { Txt } from '@/components/common/Txt';
 
 export function SignedBlock({ signing }: { signing: Signing }) {
   const t = useT();

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { CheckTally } from '@/components/checks/CheckTally';
+import { Card } from '@/components/common/Card';
+import { Txt } from '@/components/common/Txt';
+import { PhotoThumb } from '@/components/photos/PhotoThumb';
 import { RESULT_MARKS } from '@/constants/findings';
 import { palette, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -8,10 +12,6 @@ import { sectionLabel } from '@/report/jobLabels';
 import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
 import type { JobRecord } from '@/types/job';
 import { formatLongDate } from '@/utils/dates';
-import { CheckTally } from '@/components/checks/CheckTally';
-import { Card } from '@/components/common/Card';
-import { Txt } from '@/components/common/Txt';
-import { PhotoThumb } from '@/components/photos/PhotoThumb';
 
 /** What the customer signs for: the property, date, photos and checks. */
 export function SigningSummary({ record: { job, photos, checks } }: { record: JobRecord }) {

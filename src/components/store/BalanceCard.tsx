@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, shadows, space } from '@/constants/theme';
-import { useCredits } from '@/hooks/useCredits';
-import { useT } from '@/hooks/useT';
 import { IconTile } from '@/components/common/IconTile';
 import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, shadows, space } from '@/constants/theme';
+import { useCredits } from '@/hooks/useCredits';
+import { useT } from '@/hooks/useT';
 
 export function BalanceCard() {
   const t = useT();

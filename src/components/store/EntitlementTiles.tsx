@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { palette, space, type Tone } from '@/constants/theme';
-import { useCredits } from '@/hooks/useCredits';
-import { usePro } from '@/hooks/usePro';
-import { useT } from '@/hooks/useT';
 import { cardSurface } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, space, type Tone } from '@/constants/theme';
+import { useCredits } from '@/hooks/useCredits';
+import { usePro } from '@/hooks/usePro';
+import { useT } from '@/hooks/useT';
 import { RestoreButton } from './RestoreButton';
 
 interface TileProps {

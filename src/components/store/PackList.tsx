@@ -1,12 +1,12 @@
 import { PRODUCT_CREDITS } from '@tsuzuri/contract';
 import { StyleSheet, View } from 'react-native';
-import { palette } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { layout } from '@/components/common/layout';
 import { Notice } from '@/components/common/Notice';
 import { Txt } from '@/components/common/Txt';
+import { palette } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import type { OfferProps } from './offer';
 
 export function PackList({ products, buying, onBuy }: OfferProps) {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '@/constants/theme';
-import { usePro } from '@/hooks/usePro';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
 import { Pill } from '@/components/common/Pill';
 import { Txt } from '@/components/common/Txt';
+import { palette, space } from '@/constants/theme';
+import { usePro } from '@/hooks/usePro';
+import { useT } from '@/hooks/useT';
 import type { OfferProps } from './offer';
 
 const BENEFITS = ['cover', 'layouts', 'summary', 'monthly', 'clients'] as const;

@@ -1,8 +1,8 @@
 import { toast } from 'sonner-native';
+import { Button } from '@/components/common/Button';
 import { useAction } from '@/hooks/useAction';
 import { useT } from '@/hooks/useT';
 import { restorePurchases } from '@/services/purchases/purchase';
-import { Button } from '@/components/common/Button';
 
 export function RestoreButton() {
   const t = useT();

@@ -1,8 +1,8 @@
+import { Labelled } from '@/components/common/Labelled';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useT } from '@/hooks/useT';
 import { findPairs, phaseOf, photosInPhase } from '@/report/photoPairs';
 import type { Photo } from '@/types/photo';
-import { Labelled } from '@/components/common/Labelled';
 import { PhotoStrip } from '../PhotoStrip';
 
 interface PairFieldProps {

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { layout } from '@/components/common/layout';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { useOriginalUri } from '@/hooks/usePhotoUri';
 import { useSignatureGuard } from '@/hooks/useSignatureGuard';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
-import { Button } from '@/components/common/Button';
-import { layout } from '@/components/common/layout';
 
 export function PhotoActionBar({ photo, isOnlyPhoto }: { photo: Photo; isOnlyPhoto: boolean }) {
   const { id, jobId } = photo;

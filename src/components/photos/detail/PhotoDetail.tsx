@@ -1,10 +1,10 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Screen } from '@/components/common/Screen';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useLocale } from '@/hooks/useLocale';
 import { usePhotoCursor } from '@/hooks/usePhotoCursor';
 import { useT } from '@/hooks/useT';
 import { formatDateTime } from '@/utils/dates';
-import { Screen } from '@/components/common/Screen';
 import { NoPhotoScreen } from '../NoPhotoScreen';
 import { Stage } from '../Stage';
 import { PhotoActionBar } from './PhotoActionBar';

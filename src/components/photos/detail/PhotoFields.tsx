@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ListRow } from '@/components/common/ListRow';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { palette, space } from '@/constants/theme';
 import { useCaption } from '@/hooks/useCaption';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { useT } from '@/hooks/useT';
 import type { Photo } from '@/types/photo';
-import { ListRow } from '@/components/common/ListRow';
-import { SwitchRow } from '@/components/common/SwitchRow';
 import { AreaSheet } from '../AreaSheet';
 import { CaptionField } from '../CaptionField';
 import { SectionChips } from '../SectionChips';

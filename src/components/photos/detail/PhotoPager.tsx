@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { IconButton } from '@/components/common/IconButton';
 import { palette, radius, space, TOUCH_SIZE } from '@/constants/theme';
 import type { PhotoCursor } from '@/hooks/usePhotoCursor';
 import { useT } from '@/hooks/useT';
 import { fitPhoto } from '@/report/printCopy';
 import type { Size } from '@/types/document';
-import { IconButton } from '@/components/common/IconButton';
 import { LargePhoto } from '../LargePhoto';
 import { onStage } from '../Stage';
 import { useSwipeAndZoom } from './useSwipeAndZoom';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, space } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
-import type { Photo } from '@/types/photo';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { palette, radius, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import type { Photo } from '@/types/photo';
 import { ChosenMark } from '../ChosenMark';
 import { PhotoThumb } from '../PhotoThumb';
 import type { Tile } from './usePhotoGrid';

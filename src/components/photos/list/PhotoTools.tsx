@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '@/hooks/useT';
 import { Button } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
+import { useT } from '@/hooks/useT';
 
 /** The ways into work on many photos at once. */
 export function PhotoTools({ jobId }: { jobId: string }) {

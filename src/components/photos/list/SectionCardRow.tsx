@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { palette, radius, space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import { beforesLackingAfter } from '@/report/photoPairs';
-import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
 import { SectionHeading } from './SectionHeading';
 import { TileRow } from './TileRow';
 import type { GridRow } from './usePhotoGrid';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
 import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
+import { palette, space } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 
 interface SectionHeadingProps {
   label: string;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
 import { layout } from '@/components/common/layout';
+import { space } from '@/constants/theme';
 import { PhotoTile, type TileActions } from './PhotoTile';
 import type { Tile } from './usePhotoGrid';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
-import { MARK_TOOLS, type MarkTool } from '@/services/photos/markEditor';
 import { buttonLooks } from '@/components/common/Button';
 import { tick } from '@/components/common/haptics';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
+import { radius, space, TOUCH_SIZE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
+import { MARK_TOOLS, type MarkTool } from '@/services/photos/markEditor';
 
 const ICONS: Record<MarkTool, IconName> = {
   circle: 'ellipse-outline',

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { MAX_CAPTION_CHARACTERS } from '@/constants/photos';
-import { useAction } from '@/hooks/useAction';
-import { useT } from '@/hooks/useT';
-import { editPhotos, withPhrase, wordingRules } from '@/services/photos/editPhotos';
-import { rememberPhrase } from '@/services/phrases';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { PhraseChips } from '@/components/phrases/PhraseChips';
+import { MAX_CAPTION_CHARACTERS } from '@/constants/photos';
+import { useAction } from '@/hooks/useAction';
+import { useT } from '@/hooks/useT';
+import { editPhotos, withPhrase, wordingRules } from '@/services/photos/editPhotos';
+import { rememberPhrase } from '@/services/phrases';
 
 interface CaptionSheetProps {
   jobId: string;

@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { tick } from '@/components/common/haptics';
+import { Screen } from '@/components/common/Screen';
 import { space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import type { Photo } from '@/types/photo';
-import { Button } from '@/components/common/Button';
-import { tick } from '@/components/common/haptics';
-import { Screen } from '@/components/common/Screen';
 import { SectionHeading } from '../list/SectionHeading';
 import { TileRow } from '../list/TileRow';
 import { usePhotoGrid, type GridRow } from '../list/usePhotoGrid';

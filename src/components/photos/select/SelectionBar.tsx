@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
 import { space } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { useT } from '@/hooks/useT';
 import { canPair, photosInPhase } from '@/report/photoPairs';
 import type { Photo } from '@/types/photo';
-import { Button } from '@/components/common/Button';
-import { Sheet } from '@/components/common/Sheet';
 import { AreaSheet } from '../AreaSheet';
 import { SectionChips } from '../SectionChips';
 import { CaptionSheet } from './CaptionSheet';
