@@ -41,5 +41,7 @@ function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
 
 module.exports = {
   testTimeout: 300_000,
+  // The app's query cache keeps a timer for a minute after its last screen has gone.
+  forceExit: true,
   projects: [require('jest-expo/ios/jest-preset'), require('jest-expo/android/jest-preset')].map(project),
 };
