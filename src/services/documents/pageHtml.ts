@@ -9,7 +9,7 @@ import { recipientImage } from '../photos/recipientImage';
 import type { Folder } from '../ports/files';
 import type { Services } from '../services';
 
-const READS_AT_ONCE = 8;
+const READS_AT_ONCE = 16;
 
 interface ShapeFile {
   shape: PhotoShape | PictureShape;

@@ -1,5 +1,6 @@
 import { MAX_PRINT_HTML_BYTES } from '@/constants/documents';
 import { pageFonts } from '@/report/page/pageFonts';
+import { inRowsOf } from '@/report/photoRows';
 import type { DocumentPlan, Sharpness } from '@/types/document';
 import type { TaskOptions } from '@/types/task';
 import { AppError } from '@/utils/errors';
@@ -9,6 +10,7 @@ import type { Services } from '../services';
 import { joinPdfs } from './joinPdfs';
 import { pageHtml, readyPage, type ReadyPage } from './pageHtml';
 
+const PAGES_READIED_AT_ONCE = 4;
 const BASE64_GROWTH = 4 / 3;
 /** More than the markup of a full line of Japanese. */
 const BYTES_PER_SHAPE = 400;
@@ -62,14 +64,15 @@ export async function printPages(
 
   try {
     let part = EMPTY_PART;
-    for (const page of plan.pages) {
+    for (const pages of inRowsOf(PAGES_READIED_AT_ONCE, plan.pages)) {
       await checkpoint(signal);
-      const ready = await readyPage(services, page, sharpness);
-      const grown = withPage(part, ready);
-      const isFull = grown.bytes > MAX_PRINT_HTML_BYTES && part.pages.length > 0;
-      if (isFull) await printPart(part.pages);
-      part = isFull ? withPage(EMPTY_PART, ready) : grown;
-      advance(1);
+      for (const ready of await Promise.all(pages.map((page) => readyPage(services, page, sharpness)))) {
+        const grown = withPage(part, ready);
+        const isFull = grown.bytes > MAX_PRINT_HTML_BYTES && part.pages.length > 0;
+        if (isFull) await printPart(part.pages);
+        part = isFull ? withPage(EMPTY_PART, ready) : grown;
+        advance(1);
+      }
     }
     const lastPath = await printPart(part.pages);
     if (partPaths.length === 1) await cache.adopt(await cache.uri(lastPath), path);
