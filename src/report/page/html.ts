@@ -24,9 +24,9 @@ const FAMILY = 'Document';
 // Lines arrive broken and placed. Whatever would make one wider or narrower than measured is turned off.
 const STYLE = `@page{size:A4;margin:0}
 html{-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
-body{margin:0;background:${palette.paper};font-family:${FAMILY},sans-serif;font-kerning:none;
+body{margin:0;background:${palette.paper};font-family:${FAMILY},"Hiragino Sans",sans-serif;font-kerning:none;
 font-variant-ligatures:none;text-spacing-trim:space-all;text-autospace:no-autospace;text-rendering:geometricPrecision}
-section{position:relative;width:${PAGE.width}mm;height:${PAGE.height}mm;overflow:hidden;contain:strict}
+section{position:relative;width:${PAGE.width}mm;height:${PAGE.height}mm;overflow:hidden}
 section+section{page-break-before:always;break-before:page}
 section>*{position:absolute;box-sizing:border-box;margin:0;white-space:pre}`;
 
