@@ -2,21 +2,22 @@ import { createApiClient } from '@/device/api/client';
 import { createServerServices, type ServerServices } from '@/device/server';
 import { ServerError } from '@/services/ports/server';
 import type { Network } from '@/services/ports/system';
+import { AppError } from '@/utils/errors';
 import { sleep } from '@/utils/tasks';
 import { fetchFileSender } from '../links/fetchFileSender';
 import { createMemoryServer } from '../standIns/memoryServer';
 import { browserFiles } from './files';
-import { switches, type Switches } from './switches';
+import { switches } from './switches';
 import { keychain, localValues } from './system';
-
-const FAILING_CALL: Partial<Record<Switches['failing'], string>> = { uploads: 'upload', polish: 'polish' };
 
 function withFaults<Service extends object>(service: Service, network: Network): Service {
   async function beforeCall(name: string | symbol) {
     const { serverDelayMs, failing } = switches();
     if (!(await network.isOnline())) throw new ServerError(null, 'unreachable');
     if (serverDelayMs > 0) await sleep(serverDelayMs);
-    if (failing === 'server' || FAILING_CALL[failing] === name) throw new ServerError(503, 'unavailable');
+    if (failing === 'polish' && name === 'polish') throw new AppError('polish.errors.failed');
+    if (failing === 'server' || (failing === 'uploads' && name === 'upload'))
+      throw new ServerError(503, 'unavailable');
   }
   return new Proxy(service, {
     get(target, name) {

@@ -29,7 +29,7 @@ export const store = {
       en: 'Cover page, and a header with your logo and details',
     },
     layouts: {
-      ja: '工事写真台帳・点検記録表・写真アルバム',
+      ja: '工事写真台帳・点検記録表・写真帳',
       en: 'Photo ledger, inspection table and photo album',
     },
     summary: { ja: '未対応の指摘を優先度順にまとめた一覧', en: 'A summary of open issues, by priority' },
