@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { inGroupsOf } from '@/utils/lists';
 import type { Db } from './database';
 import type { DeletableTable } from './deletions';
 import * as schema from './schema';
@@ -9,8 +10,6 @@ type RestoredTable = DeletableTable | 'shareLinks';
 
 /** Keeps a statement under SQLite's limit on parameters. */
 const BATCH = 500;
-const batchesOf = <Item>(items: Item[]) =>
-  Array.from({ length: Math.ceil(items.length / BATCH) }, (_, n) => items.slice(n * BATCH, (n + 1) * BATCH));
 
 const keyOf = (name: RestoredTable) => (name === 'signatures' ? schema.signatures.jobId : schema[name].id);
 
@@ -24,7 +23,7 @@ export async function putRows<Name extends RestoredTable>(
   const set = Object.fromEntries(
     Object.keys(getTableColumns(table)).map((column) => [column, sql`excluded.${sql.identifier(column)}`]),
   );
-  for (const batch of batchesOf(rows)) {
+  for (const batch of inGroupsOf(BATCH, rows)) {
     await db
       .insert(table)
       .values(batch)
@@ -37,7 +36,7 @@ const deletionsOf = (name: DeletableTable, ids: string[]) =>
 
 async function collectIds(ids: string[], select: (batch: string[]) => PromiseLike<{ id: string }[]>) {
   const found = new Set<string>();
-  for (const batch of batchesOf(ids)) for (const { id } of await select(batch)) found.add(id);
+  for (const batch of inGroupsOf(BATCH, ids)) for (const { id } of await select(batch)) found.add(id);
   return found;
 }
 
@@ -47,7 +46,7 @@ export const selectDeletedAmong = (db: Db, name: DeletableTable, ids: string[]) 
   );
 
 export async function forgetDeletions(db: Db, name: DeletableTable, ids: string[]) {
-  for (const batch of batchesOf(ids)) await db.delete(deletions).where(deletionsOf(name, batch));
+  for (const batch of inGroupsOf(BATCH, ids)) await db.delete(deletions).where(deletionsOf(name, batch));
 }
 
 /** Takes over another phone's deletions, except those of rows that this phone holds. */
@@ -59,7 +58,10 @@ export async function addDeletions(db: Db, records: Omit<typeof deletions.$infer
       ofTable.map(({ rowId }) => rowId),
       (batch) => db.select({ id: key }).from(schema[name]).where(inArray(key, batch)),
     );
-    for (const batch of batchesOf(ofTable.filter(({ rowId }) => !held.has(rowId)))) {
+    for (const batch of inGroupsOf(
+      BATCH,
+      ofTable.filter(({ rowId }) => !held.has(rowId)),
+    )) {
       await db.insert(deletions).values(batch).onConflictDoNothing();
     }
   }

@@ -1,5 +1,6 @@
 import type { Section } from '@/types/job';
 import type { Photo } from '@/types/photo';
+import { inGroupsOf } from '@/utils/lists';
 import { findPairs } from './photoPairs';
 import { sectionOf, type Sectioned } from './photoSections';
 
@@ -38,11 +39,6 @@ function byArea<Item>(items: Item[], areaOf: (item: Item) => string): [string, I
   return [...areas].filter(([, members]) => members.length > 0);
 }
 
-export const inRowsOf = <Item>(length: number, items: Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
-    items.slice(row * length, (row + 1) * length),
-  );
-
 /** The one order and numbering of a job's photos for every recipient. Excluded photos are left out. */
 export function arrangePhotos(job: Sectioned, jobPhotos: Photo[]): ArrangedPhotos {
   const shown = jobPhotos.filter((photo) => !photo.excluded);
@@ -73,7 +69,7 @@ export function arrangePhotos(job: Sectioned, jobPhotos: Photo[]): ArrangedPhoto
     const singles = shown.filter((photo) => sectionOf(job, photo) === section && !inPair.has(photo));
     for (const [area, members] of byArea(singles, (photo) => photo.area)) {
       const entries = members.map((photo) => numbered(photo, section));
-      groups.push({ sections: [section], area, paired: false, rows: inRowsOf(2, entries) });
+      groups.push({ sections: [section], area, paired: false, rows: inGroupsOf(2, entries) });
     }
   }
   return { groups, photos };

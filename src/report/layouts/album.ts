@@ -1,9 +1,9 @@
 import { BODY } from '@/constants/documents';
+import { inGroupsOf } from '@/utils/lists';
 import { formHeader, textAndSignature } from '../blocks/jobParts';
 import { photoRow } from '../blocks/photoCells';
 import type { DocumentContext, JobContent, ShownPhoto } from '../jobContent';
 import { EMPTY, spaced, stack, type Block } from '../page/block';
-import { inRowsOf } from '../photoRows';
 
 const ROWS_PER_PAGE = 3;
 const GAP = 4;
@@ -41,7 +41,7 @@ function fitRows(context: DocumentContext, rows: ShownPhoto[][], above: Block): 
 
 export function album(context: DocumentContext, content: JobContent): Block[] {
   const header = formHeader(context, content, 'album');
-  const pages = inRowsOf(ROWS_PER_PAGE, twoAcross(content));
+  const pages = inGroupsOf(ROWS_PER_PAGE, twoAcross(content));
   return [
     header,
     ...pages.flatMap((rows, index) => fitRows(context, rows, index === 0 ? header : EMPTY)),

@@ -1,9 +1,9 @@
 import { MAX_PRINT_HTML_BYTES } from '@/constants/documents';
 import { pageFonts } from '@/report/page/pageFonts';
-import { inRowsOf } from '@/report/photoRows';
 import type { DocumentPlan, Sharpness } from '@/types/document';
 import type { TaskOptions } from '@/types/task';
 import { AppError } from '@/utils/errors';
+import { inGroupsOf } from '@/utils/lists';
 import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
 import type { Services } from '../services';
@@ -64,7 +64,7 @@ export async function printPages(
 
   try {
     let part = EMPTY_PART;
-    for (const pages of inRowsOf(PAGES_READIED_AT_ONCE, plan.pages)) {
+    for (const pages of inGroupsOf(PAGES_READIED_AT_ONCE, plan.pages)) {
       await checkpoint(signal);
       for (const ready of await Promise.all(pages.map((page) => readyPage(services, page, sharpness)))) {
         const grown = withPage(part, ready);

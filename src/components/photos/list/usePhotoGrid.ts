@@ -3,10 +3,10 @@ import { READABLE_WIDTH } from '@/constants/theme';
 import type { JobPhotos } from '@/hooks/useJobPhotos';
 import { usePhotoNames } from '@/hooks/usePhotoNames';
 import { findPairs } from '@/report/photoPairs';
-import { inRowsOf } from '@/report/photoRows';
 import { photosBySection } from '@/report/photoSections';
 import type { Section } from '@/types/job';
 import type { Photo } from '@/types/photo';
+import { inGroupsOf } from '@/utils/lists';
 
 export interface Tile {
   photo: Photo;
@@ -47,7 +47,7 @@ export function usePhotoGrid(job: JobPhotos, mayFold?: (section: Section) => boo
       name: nameOf(photo),
       pairNumber: pairNumbers.get(photo.id),
     }));
-    const rows = inRowsOf(columns, all);
+    const rows = inGroupsOf(columns, all);
     // Hiding one row behind a button would save no room.
     const folded = rows.length > FOLDED_ROWS + 1 && mayFold?.(section);
     return [
