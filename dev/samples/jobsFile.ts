@@ -1,6 +1,7 @@
 import { DEFAULT_TEMPLATE } from '@/constants/templates';
+import { LAYOUTS } from '@/report/layouts';
 import { CHECK_RESULTS, ISSUE_STATUSES, PRIORITIES } from '@/types/findings';
-import { JOB_STATUSES, LAYOUTS } from '@/types/job';
+import { JOB_STATUSES } from '@/types/job';
 import { ROTATIONS } from '@/types/photo';
 import { CALENDARS, LANGUAGES, PDF_SIZES } from '@/types/preferences';
 import dayjs from 'dayjs';

@@ -12,12 +12,8 @@ export const PAGE_PIXELS = { width: 794, height: 1119 } as const;
 /** Inside the margins and above the footer. The left margin leaves room for punching. */
 export const BODY = { x: 20, y: 15, width: 175, height: 260 } as const;
 
-/** The largest that a photo is printed. */
-export const PHOTO_SLOTS = {
-  grid: { width: 85, height: 63.75 },
-  ledger: { width: 104, height: 78 },
-  thumbnail: { width: 32, height: 24 },
-} as const;
+/** A photo's place where two stand across the page. */
+export const GRID_SLOT = { width: 85, height: 63.75 } as const;
 
 export const STANDARD_SHARPNESS = { dpi: 200, quality: 0.75 } as const;
 /** Tried in turn until the file fits. Below the last, a meter's digits can no longer be read. */

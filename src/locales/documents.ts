@@ -1,12 +1,6 @@
 import type { Messages } from './define';
 
 export const documents = {
-  layouts: {
-    report: { ja: '作業報告書', en: 'Work report' },
-    ledger: { ja: '工事写真台帳', en: 'Photo ledger' },
-    inspection: { ja: '点検記録表', en: 'Inspection record' },
-    album: { ja: '写真帳', en: 'Photo album' },
-  },
   fields: {
     number: { ja: 'No.', en: 'No.' },
     title: { ja: '件名', en: 'Title' },

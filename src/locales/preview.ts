@@ -3,12 +3,6 @@ import type { Messages } from './define';
 export const preview = {
   title: { ja: 'PDFプレビュー', en: 'PDF Preview' },
   layout: { ja: '書式', en: 'Layout' },
-  layouts: {
-    report: { ja: '作業報告書', en: 'Work report' },
-    ledger: { ja: '写真台帳', en: 'Photo ledger' },
-    inspection: { ja: '点検記録表', en: 'Inspection table' },
-    album: { ja: '写真帳', en: 'Photo album' },
-  },
   page: { ja: '{{page}} / {{total}} ページ', en: 'Page {{page}} of {{total}}' },
   enlarge: { ja: '{{page}}ページ目を拡大', en: 'Enlarge page {{page}}' },
   share: { ja: '送る', en: 'Share' },

@@ -4,11 +4,12 @@ import { BODY } from '@/constants/documents';
 import { translator } from '@/locales';
 import type { Page, Rect, Shape } from '@/types/document';
 import { CHECK_RESULTS, PRIORITIES, type CheckItem, type Issue, type Signature } from '@/types/findings';
-import { LAYOUTS, type Job } from '@/types/job';
+import type { Job } from '@/types/job';
 import { ROTATIONS, type Photo } from '@/types/photo';
 import { CALENDARS, LANGUAGES } from '@/types/preferences';
 import { jobContent } from './jobContent';
 import { jobDocument } from './jobDocument';
+import { LAYOUTS, layouts } from './layouts';
 import { turned } from './printCopy';
 import { textWidth } from './text/font';
 
@@ -119,12 +120,13 @@ const isFooter = (shape: Shape) => shape.kind === 'text' && shape.y === BODY.hei
 
 const documents = fc.sample(randomJob, 150).map((input) => ({ input, pages: layOut(input) }));
 
-test('every photo lands on exactly one page, in its own proportions', () => {
+test('every photo lands on exactly one page, in its own proportions and its layout’s slot', () => {
   for (const { input, pages } of documents) {
     const shapes = pages.flat().filter((shape) => shape.kind === 'photo');
     const included = input.photos.flatMap(({ excluded }, index) => (excluded ? [] : String(index)));
     expect(shapes.map(({ photo }) => photo.id).sort()).toEqual(included.sort());
-    for (const { photo, width, height } of shapes) {
+    for (const { photo, slot, width, height } of shapes) {
+      expect(slot).toEqual(layouts[input.layout].photoSlot);
       const own = turned(photo, photo.rotation);
       expect(width / height).toBeCloseTo(own.width / own.height);
     }
@@ -140,7 +142,7 @@ test('every character lands on exactly one page', () => {
       expect(only(letters, lines).length).toBe(only(letters, texts).length);
     const captions = input.photos.flatMap(({ caption, excluded }) => (excluded ? [] : caption));
     const hasRowPerPhoto = input.layout === 'inspection' && input.checks.length === 0;
-    const showsChecks = input.layout === 'inspection' || input.layout === 'report';
+    const { showsChecks } = layouts[input.layout];
 
     expect(only(LETTERS.text, lines)).toBe(only(LETTERS.text, [input.job.draftText]));
     expectAll(LETTERS.caption, hasRowPerPhoto ? [...captions, ...captions] : captions);

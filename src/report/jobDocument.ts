@@ -1,27 +1,16 @@
 import type { DocumentOptions, Page, SummaryEntry } from '@/types/document';
 import type { Layout } from '@/types/job';
 import { siteFields } from './blocks/jobParts';
+import { cover } from './chapters/cover';
+import { issueSummary } from './chapters/issueSummary';
 import type { DocumentContext, JobContent } from './jobContent';
-import { album } from './layouts/album';
-import { cover } from './layouts/cover';
-import { inspection } from './layouts/inspection';
-import { issueSummary } from './layouts/issueSummary';
-import { ledger } from './layouts/ledger';
-import { workReport } from './layouts/workReport';
-import type { Block } from './page/block';
+import { layouts } from './layouts';
 import { framePages, type Chapter } from './page/frame';
 import { paginate } from './page/paginate';
 
-const layouts: Record<Layout, (context: DocumentContext, content: JobContent) => Block[]> = {
-  report: workReport,
-  ledger,
-  inspection,
-  album,
-};
-
 export const jobChapter = (context: DocumentContext, content: JobContent, layout: Layout): Chapter => ({
   title: content.title,
-  pages: paginate(layouts[layout](context, content)),
+  pages: paginate(layouts[layout].blocks(context, content)),
 });
 
 export function jobDocument(

@@ -1,10 +1,10 @@
 import type { Page, SummaryEntry } from '@/types/document';
 import { formatDate } from '@/utils/dates';
 import type { Field } from './blocks/table';
+import { cover } from './chapters/cover';
+import { issueSummary } from './chapters/issueSummary';
+import { monthlyIndex } from './chapters/monthlyIndex';
 import type { DocumentContext, JobContent } from './jobContent';
-import { cover } from './layouts/cover';
-import { issueSummary } from './layouts/issueSummary';
-import { monthlyIndex } from './layouts/monthlyIndex';
 import { framePages, type Chapter } from './page/frame';
 import { paginate } from './page/paginate';
 

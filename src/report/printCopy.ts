@@ -1,4 +1,4 @@
-import { MM_PER_INCH, PHOTO_SLOTS, STANDARD_SHARPNESS } from '@/constants/documents';
+import { GRID_SLOT, MM_PER_INCH, STANDARD_SHARPNESS } from '@/constants/documents';
 import type { Sharpness, Size } from '@/types/document';
 import type { Photo } from '@/types/photo';
 
@@ -15,10 +15,10 @@ export function fitPhoto(photo: PhotoSize, slot: Size): Size {
   return { width: width * scale, height: height * scale };
 }
 
-/** The copy that a slot needs. By default the work report's, which is made just after a capture. */
+/** The copy that a slot needs. */
 export function printCopySpec(
   photo: PhotoSize,
-  slot: Size = PHOTO_SLOTS.grid,
+  slot: Size = GRID_SLOT,
   { dpi, quality }: Sharpness = STANDARD_SHARPNESS,
 ) {
   const { width, height } = fitPhoto(photo, slot);

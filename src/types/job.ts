@@ -1,8 +1,10 @@
 import type { CheckItem, Issue, Signature } from './findings';
 import type { Photo } from './photo';
 
-export const LAYOUTS = ['report', 'ledger', 'inspection', 'album'] as const;
-export type Layout = (typeof LAYOUTS)[number];
+/** Filled in by `report/layouts`, which this folder may not import. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Registered {}
+export type Layout = Registered['layout'];
 
 export const JOB_STATUSES = ['draft', 'sent'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];

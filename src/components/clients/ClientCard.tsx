@@ -6,12 +6,15 @@ import { ListRow } from '@/components/common/ListRow';
 import { Pill } from '@/components/common/Pill';
 import { Tappable } from '@/components/common/Tappable';
 import { palette } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { useTemplates } from '@/hooks/useTemplates';
+import { layouts } from '@/report/layouts';
 import type { Client } from '@/types/business';
 
 export function ClientCard({ client, onPress }: { client: Client; onPress(): void }) {
   const t = useT();
+  const { language } = useLocale();
   const template = useTemplates().find(({ id }) => id === client.defaultTemplateId);
   return (
     <Tappable onPress={onPress}>
@@ -26,7 +29,7 @@ export function ClientCard({ client, onPress }: { client: Client; onPress(): voi
           <Pill
             tone="steel"
             icon="document-text-outline"
-            label={t(`preview.layouts.${client.defaultLayout}`)}
+            label={layouts[client.defaultLayout].name[language]}
           />
           {template && <Pill icon="albums-outline" label={template.name} />}
           {client.coverEnabled && <Pill icon="book-outline" label={t('clients.withCover')} />}

@@ -5,12 +5,13 @@ import { ProPill } from '@/components/common/ProPill';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
 import { palette, radius, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
 import { usePro } from '@/hooks/usePro';
 import { useT } from '@/hooks/useT';
-import { LAYOUTS, type Layout } from '@/types/job';
+import { layoutInForce, LAYOUTS, layouts } from '@/report/layouts';
+import type { Layout } from '@/types/job';
 import { LayoutPicture } from './LayoutPicture';
 
-const isFree = (layout: Layout) => layout === 'report';
 /** Below this width, at normal text size, four names no longer fit in a row. */
 const FOUR_ACROSS_WIDTH = 350;
 
@@ -22,6 +23,7 @@ interface LayoutPickerProps {
 /** A free user who picks a Pro layout is taken to the store. */
 export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
   const t = useT();
+  const { language } = useLocale();
   const pro = usePro();
   const router = useRouter();
   const { width, fontScale } = useWindowDimensions();
@@ -29,7 +31,7 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
 
   function choose(layout: Layout) {
     tick();
-    if (pro || isFree(layout)) onChange(layout);
+    if (layoutInForce(layout, pro) === layout) onChange(layout);
     else router.push('/store');
   }
   return (
@@ -42,11 +44,11 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
           style={[styles.choice, narrow && styles.twoAcross, layout === value && styles.chosen]}
           onPress={() => choose(layout)}
         >
-          <LayoutPicture layout={layout} />
+          <LayoutPicture {...layouts[layout].picture} />
           <Txt variant="tag" centered color={layout === value ? palette.steelInk : palette.ink}>
-            {t(`preview.layouts.${layout}`)}
+            {layouts[layout].name[language]}
           </Txt>
-          {!isFree(layout) && (
+          {layouts[layout].needsPro && (
             <View style={styles.badge}>
               <ProPill />
             </View>

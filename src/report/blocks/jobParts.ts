@@ -1,4 +1,4 @@
-import type { Layout } from '@/types/job';
+import type { Message } from '@/locales/define';
 import { formatLongDate } from '@/utils/dates';
 import type { DocumentContext, JobContent } from '../jobContent';
 import { endingWith, type Block } from '../page/block';
@@ -20,8 +20,8 @@ export const formFields = (context: DocumentContext, content: JobContent): Field
   ...siteFields(context, content),
 ];
 
-export const formHeader = (context: DocumentContext, content: JobContent, layout: Layout) =>
-  slimHeader(context, context.t(`documents.layouts.${layout}`), formFields(context, content));
+export const formHeader = (context: DocumentContext, content: JobContent, heading: Message) =>
+  slimHeader(context, heading[context.locale.language], formFields(context, content));
 
 export const textAndSignature = (context: DocumentContext, content: JobContent): Block[] =>
   endingWith(

@@ -1,4 +1,4 @@
-import { BODY, PHOTO_SLOTS } from '@/constants/documents';
+import { BODY, GRID_SLOT } from '@/constants/documents';
 import { palette } from '@/constants/theme';
 import type { Shape, Size } from '@/types/document';
 import type { Photo } from '@/types/photo';
@@ -7,7 +7,7 @@ import { beside, indented, spaced, stack, textBlock, widestLine, type Block } fr
 import { fitPhoto } from '../printCopy';
 import { flushRight, styles } from '../text/styles';
 
-const GUTTER = BODY.width - 2 * PHOTO_SLOTS.grid.width;
+const GUTTER = BODY.width - 2 * GRID_SLOT.width;
 const TIME_STYLE = { ...flushRight(styles.note), lineHeight: styles.label.lineHeight };
 
 /** The whole photo, centred. A pale mat fills what it leaves of the slot, which keeps the grid even. */
@@ -38,7 +38,7 @@ export function photoRow(
 ): Block {
   return beside(
     ...photos.map((shown, column) => {
-      const photo = mountedPhoto(shown.photo, PHOTO_SLOTS.grid, scale);
+      const photo = mountedPhoto(shown.photo, GRID_SLOT, scale);
       const left = (BODY.width + GUTTER) / 2 + (column - 1) * (photo.width + GUTTER);
       return indented(
         left,

@@ -1,10 +1,12 @@
-import { BODY } from '@/constants/documents';
+import { BODY, GRID_SLOT } from '@/constants/documents';
 import { inGroupsOf } from '@/utils/lists';
 import { formHeader, textAndSignature } from '../blocks/jobParts';
 import { photoRow } from '../blocks/photoCells';
 import type { DocumentContext, JobContent, ShownPhoto } from '../jobContent';
 import { EMPTY, spaced, stack, type Block } from '../page/block';
+import type { LayoutDefinition } from './define';
 
+const NAME = { ja: '写真帳', en: 'Photo album' };
 const ROWS_PER_PAGE = 3;
 const GAP = 4;
 const SCALES = [1, 0.96, 0.92, 0.88, 0.84, 0.8, 0.75];
@@ -33,14 +35,14 @@ function fitRows(context: DocumentContext, rows: ShownPhoto[][], above: Block): 
       ),
     );
   for (const scale of SCALES) {
-    const blocks = atScale(scale);
-    if (stack(above, ...blocks).height <= BODY.height) return blocks;
+    const scaled = atScale(scale);
+    if (stack(above, ...scaled).height <= BODY.height) return scaled;
   }
   return atScale(1);
 }
 
-export function album(context: DocumentContext, content: JobContent): Block[] {
-  const header = formHeader(context, content, 'album');
+function blocks(context: DocumentContext, content: JobContent): Block[] {
+  const header = formHeader(context, content, NAME);
   const pages = inGroupsOf(ROWS_PER_PAGE, twoAcross(content));
   return [
     header,
@@ -48,3 +50,18 @@ export function album(context: DocumentContext, content: JobContent): Block[] {
     ...textAndSignature(context, content),
   ];
 }
+
+const PICTURE_ROWS = [12, 26.5, 41];
+
+export const album: LayoutDefinition = {
+  name: NAME,
+  position: 4,
+  picture: {
+    lines: PICTURE_ROWS.map((y) => `M5 ${y + 12}h10m7 0h10`).join(''),
+    photos: PICTURE_ROWS.flatMap((y) => [5, 22].map((x) => ({ x, y, width: 15, height: 10 }))),
+  },
+  needsPro: true,
+  photoSlot: GRID_SLOT,
+  showsChecks: false,
+  blocks,
+};

@@ -1,5 +1,6 @@
 import { INSPECTION_COLUMNS, inspectionRows, resultLegend, type CheckRow } from '../checkRows';
 import type { DocumentContext, JobContent } from '../jobContent';
+import { INSPECTION_HEADING } from '../layouts/inspection';
 import {
   across,
   cell,
@@ -22,8 +23,8 @@ function checkCells(row: CheckRow) {
 }
 
 export function inspectionSheet(context: DocumentContext, content: JobContent): SheetPlan {
-  const { t } = context;
-  const name = t('documents.layouts.inspection');
+  const { t, locale } = context;
+  const name = INSPECTION_HEADING[locale.language];
   const widths = INSPECTION_COLUMNS.map(({ width }) => width);
   const head = [
     ...headerRows(context, content, { name, widths, labelSpan: 2 }),

@@ -1,8 +1,8 @@
 import type { Row } from 'write-excel-file/universal-single-thread';
-import { MM_PER_POINT, PHOTO_SLOTS, PIXELS_PER_MM } from '@/constants/documents';
+import { GRID_SLOT, MM_PER_POINT, PIXELS_PER_MM } from '@/constants/documents';
 import type { Photo } from '@/types/photo';
 import type { DocumentContext, JobContent, ShownPhoto } from '../jobContent';
-import { LEDGER_PHOTOS_PER_PAGE, ledgerFields } from '../layouts/ledger';
+import { LEDGER_HEADING, LEDGER_PHOTOS_PER_PAGE, ledgerFields } from '../layouts/ledger';
 import { fitPhoto } from '../printCopy';
 import {
   cell,
@@ -44,7 +44,7 @@ function entryRows(context: DocumentContext, shown: ShownPhoto): Row[] {
 }
 
 function centredInFrame(photo: Photo, row: number): SheetPlan['photos'][number] {
-  const { width, height } = fitPhoto(photo, PHOTO_SLOTS.grid);
+  const { width, height } = fitPhoto(photo, GRID_SLOT);
   const left = (FRAME.width - width) / 2;
   // An offset can't reach past the cell that the picture is anchored in.
   const inFirstColumn = left < LABEL_WIDTH;
@@ -52,7 +52,7 @@ function centredInFrame(photo: Photo, row: number): SheetPlan['photos'][number] 
     photo,
     anchor: { row, column: inFirstColumn ? 1 : 2 },
     offsetX: pixels(inFirstColumn ? left : left - LABEL_WIDTH),
-    offsetY: pixels((FRAME.height - PHOTO_SLOTS.grid.height) / 2),
+    offsetY: pixels((FRAME.height - GRID_SLOT.height) / 2),
     width: pixels(width),
     height: pixels(height),
     dpi: 96,
@@ -60,7 +60,7 @@ function centredInFrame(photo: Photo, row: number): SheetPlan['photos'][number] 
 }
 
 export function ledgerSheet(context: DocumentContext, content: JobContent): SheetPlan {
-  const name = context.t('documents.layouts.ledger');
+  const name = LEDGER_HEADING[context.locale.language];
   const rows = headerRows(context, content, { name, widths: WIDTHS, labelSpan: 1 });
   const pageBreaksAfter: number[] = [];
   const photos = content.photos.map((shown, index) => {

@@ -1,5 +1,6 @@
 // Each schema must still produce the app's type. A new field therefore needs a default here, or a new version.
 import { z } from 'zod';
+import { LAYOUTS } from '@/report/layouts';
 import type { Client, Company } from '@/types/business';
 import {
   CHECK_RESULTS,
@@ -9,15 +10,7 @@ import {
   type Issue,
   type Signature,
 } from '@/types/findings';
-import {
-  JOB_STATUSES,
-  LAYOUTS,
-  PHASES,
-  PHRASE_KINDS,
-  type Job,
-  type OwnTemplate,
-  type Phrase,
-} from '@/types/job';
+import { JOB_STATUSES, PHASES, PHRASE_KINDS, type Job, type OwnTemplate, type Phrase } from '@/types/job';
 import type { ShareLink } from '@/types/link';
 import { ROTATIONS, type Photo } from '@/types/photo';
 import { CALENDARS, LANGUAGES, PDF_SIZES, type Preferences } from '@/types/preferences';

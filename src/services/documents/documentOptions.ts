@@ -1,3 +1,4 @@
+import { layoutInForce } from '@/report/layouts';
 import type { DocumentOptions } from '@/types/document';
 import type { Job } from '@/types/job';
 import { AppError } from '@/utils/errors';
@@ -12,7 +13,7 @@ export async function documentOptions(
 ): Promise<DocumentOptions> {
   const [pro, company] = await Promise.all([hasPro(services), loadCompany(services)]);
   return {
-    layout: pro ? job.layout : 'report',
+    layout: layoutInForce(job.layout, pro),
     cover: pro && (job.coverEnabled ?? company.coverEnabled),
     issueSummary: pro && company.issueSummaryEnabled,
     issuer: {

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { expect, test } from 'vitest';
-import { LAYOUTS } from '@/types/job';
+import { LAYOUTS } from '@/report/layouts';
 import { linesOn, printed, somePhotos, textOf, withJobs } from '../../../test/support/documents';
 import { findMonthlyJobs, mixedRecipients } from './monthlyRules';
 import { planMonthlyDocument } from './planMonthlyDocument';

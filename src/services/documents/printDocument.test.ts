@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { MAIL_TARGET_BYTES, MAX_PRINT_HTML_BYTES } from '@/constants/documents';
-import { LAYOUTS } from '@/types/job';
+import { LAYOUTS } from '@/report/layouts';
 import { ROTATIONS } from '@/types/photo';
 import { linesOn, printed, somePhotos, withJobs } from '../../../test/support/documents';
 import { readPdf } from '../../../test/support/pdf';

@@ -3,17 +3,14 @@ import { RESULT_MARKS } from '@/constants/findings';
 import { translator } from '@/locales';
 import { checkRows } from '@/report/checkRows';
 import { jobFileName, type JobContent, type ShownPhoto, type ShownSection } from '@/report/jobContent';
+import { layouts } from '@/report/layouts';
 import type { DocumentOptions } from '@/types/document';
-import type { Layout } from '@/types/job';
 import type { Locale } from '@/types/preferences';
 import { formatDate, formatDateTime, formatLongDate } from '@/utils/dates';
 
 export const SEAL_FILE = 'seal.png';
 export const SIGNATURE_FILE = 'signature.png';
 export const photoFile = ({ number }: ShownPhoto) => `photo-${number}.jpg`;
-
-/** The page shows no more than the PDF does. */
-const LAYOUTS_WITH_CHECKS: Layout[] = ['report', 'inspection'];
 
 function sharedSection({ label, paired, areas }: ShownSection) {
   const sharedPhoto = (shown: ShownPhoto) => ({
@@ -69,7 +66,7 @@ export function sharedReport(
     date: formatLongDate(job.createdAt, locale),
     text: content.text.trimEnd(),
     sections: content.sections.map(sharedSection),
-    checks: LAYOUTS_WITH_CHECKS.includes(layout) ? sharedChecks(content, locale) : [],
+    checks: layouts[layout].showsChecks ? sharedChecks(content, locale) : [],
     signature: signature && {
       file: SIGNATURE_FILE,
       signerName: signature.signerName,

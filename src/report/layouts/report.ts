@@ -1,4 +1,5 @@
-import { BODY } from '@/constants/documents';
+import { BODY, GRID_SLOT } from '@/constants/documents';
+import { palette } from '@/constants/theme';
 import { formatLongDate } from '@/utils/dates';
 import { checkList } from '../blocks/checkList';
 import { confirmation } from '../blocks/confirmation';
@@ -11,10 +12,11 @@ import { fieldRows } from '../blocks/table';
 import type { DocumentContext, JobContent } from '../jobContent';
 import { endingWith, spaced, textBlock, type Block } from '../page/block';
 import { centred, flushRight, styles } from '../text/styles';
+import type { LayoutDefinition } from './define';
 
 const LABEL_WIDTH = 28;
 
-export function workReport(context: DocumentContext, content: JobContent): Block[] {
+function blocks(context: DocumentContext, content: JobContent): Block[] {
   const { t, locale } = context;
   const { job } = content;
   const body = [
@@ -33,3 +35,17 @@ export function workReport(context: DocumentContext, content: JobContent): Block
   const end = spaced(2, textBlock(t('documents.end'), BODY.width, flushRight(styles.body)));
   return endingWith(body, [end, ...confirmation(context, content)]);
 }
+
+export const report: LayoutDefinition = {
+  name: { ja: '作業報告書', en: 'Work report' },
+  position: 1,
+  picture: {
+    lines: 'M5 14h13M5 20h32M5 24h24',
+    photos: [29, 42].flatMap((y) => [5, 22].map((x) => ({ x, y, width: 15, height: 11 }))),
+    rings: [{ cx: 34, cy: 13.5, r: 2.8, stroke: palette.vermilion }],
+  },
+  needsPro: false,
+  photoSlot: GRID_SLOT,
+  showsChecks: true,
+  blocks,
+};

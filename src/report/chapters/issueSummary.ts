@@ -1,4 +1,3 @@
-import { PHOTO_SLOTS } from '@/constants/documents';
 import type { SummaryEntry } from '@/types/document';
 import { formatDate } from '@/utils/dates';
 import { slimHeader } from '../blocks/letterhead';
@@ -8,6 +7,8 @@ import { byUrgency } from '../issueOrder';
 import type { DocumentContext } from '../jobContent';
 import { stack, textBlock, type Block } from '../page/block';
 import { centred, styles } from '../text/styles';
+
+const THUMBNAIL_SLOT = { width: 32, height: 24 };
 
 /** `placeOf` names where an issue was found, for a summary that spans several properties. */
 export function issueSummary(
@@ -27,7 +28,7 @@ export function issueSummary(
   const photoColumn: Column<SummaryEntry> = {
     label: t('documents.fields.photo'),
     width: 36,
-    cell: ({ photo }) => (photo ? mountedPhoto(photo, PHOTO_SLOTS.thumbnail) : ''),
+    cell: ({ photo }) => (photo ? mountedPhoto(photo, THUMBNAIL_SLOT) : ''),
   };
   const columns: Column<(typeof rows)[number]>[] = [
     { label: t('documents.fields.number'), width: 11, style, cell: ({ number }) => String(number) },
