@@ -1,10 +1,12 @@
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
+import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
+import { reasonOf } from './rootCause';
 import type { Settings } from './settings';
 
 /** A folder, or the operator's S3-compatible store if the settings name one. */
-export async function openFileStore(settings: Settings): Promise<Disk> {
+async function diskOf(settings: Settings): Promise<Disk> {
   const {
     S3_BUCKET: bucket,
     S3_ACCESS_KEY_ID: accessKeyId,
@@ -30,4 +32,18 @@ export async function openFileStore(settings: Settings): Promise<Disk> {
       responseChecksumValidation: 'WHEN_REQUIRED',
     }),
   );
+}
+
+/** Tries a write and a delete, so that a wrong setting stops the start and not a customer's first link. */
+export async function openFileStore(settings: Settings): Promise<Disk> {
+  const disk = await diskOf(settings);
+  const key = `start-check-${randomUUID()}`;
+  try {
+    await disk.put(key, key);
+    await disk.delete(key);
+  } catch (error) {
+    const store = settings.S3_BUCKET ? 'The store in the S3_ settings' : 'The folder in STORAGE_FOLDER';
+    throw new Error(`${store} can't be used: ${reasonOf(error)}`);
+  }
+  return disk;
 }

@@ -1,13 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { readdir } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { devPaidParts } from '../dev/paid/serverParts';
 import { newCaller } from '../dev/server/caller';
 import { outlinePdf, sampleShare, type SampleShare } from '../dev/server/sampleShare';
 import { buildServer, startBuiltServer } from '../dev/server/serverProcess';
+import { devSettings } from '../dev/server/settings';
+import { createServer } from './app';
 import { openDatabase } from './db/connect';
 import { isOutage } from './db/outage';
 import journal from './migrations/meta/_journal.json';
 import { readSettings, settingsSchema, type Environment } from './settings';
+import { createTestDatabase } from './test/database';
 import { databaseProxy } from './test/databaseProxy';
 import { outcome, serverForThisTest } from './test/listening';
 import { testStorage } from './test/server';
@@ -35,16 +40,38 @@ async function runBuild(env: Environment) {
 
 test('every missing or wrong setting is named, and no value is quoted', () => {
   const read = () =>
-    readSettings(settingsSchema, { DATABASE_URL: 'mysql://me:hunter2@db', PORT: 'x', OPERATOR_NAME: ' ' });
+    readSettings(settingsSchema, {
+      DATABASE_URL: 'mysql://me:hunter2@db',
+      PUBLIC_URL: 'https://links.example.com/?a',
+      OPERATOR_NAME: ' ',
+      PORT: 'x',
+      TRUSTED_PROXIES: '10.0.0.0/8, nginx',
+      TOTAL_STORAGE_MB: '200,000',
+      DATABASE_CONNECTIONS: '0',
+      S3_BUCKET: 'shares',
+    });
   for (const fault of [
     'DATABASE_URL: must start',
-    'PUBLIC_URL is missing',
+    'PUBLIC_URL: must have no ?',
     'OPERATOR_NAME is missing',
-    'PORT: ',
+    'PORT: must be a whole number from 0 to 65535',
+    'TRUSTED_PROXIES: must be IP addresses',
+    'TOTAL_STORAGE_MB: must be a number above 0, in digits with no commas',
+    'DATABASE_CONNECTIONS: must be a whole number above 0',
+    'S3_ENDPOINT is missing, and S3_BUCKET needs it',
   ]) {
     expect(read).toThrow(fault);
   }
   expect(read).not.toThrow('hunter2');
+});
+
+test('a folder that takes no files, or a database that takes no Japanese, stops the start', async () => {
+  const latin = await createTestDatabase("encoding 'LATIN1' locale 'C'");
+  onTestFinished(latin.drop);
+  const start = (STORAGE_FOLDER: string) =>
+    createServer({ settings: devSettings({ DATABASE_URL: latin.url, STORAGE_FOLDER }), paid: devPaidParts });
+  await expect(start('package.json/files')).rejects.toThrow(/STORAGE_FOLDER.*ENOTDIR/);
+  await expect(start(tmpdir())).rejects.toThrow(/DATABASE_URL.*UTF8/);
 });
 
 test('the build refuses to start on half of the S3 settings', async () => {

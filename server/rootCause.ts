@@ -4,9 +4,14 @@ export function rootCause(error: unknown): Error & { code?: string } {
   return error.cause instanceof Error ? rootCause(error.cause) : error;
 }
 
-/** Ends a command with the reason in plain words, for the operator. */
-export function exitWith(error: unknown): never {
+/** For the operator's terminal, never the log. A refused connection can have a code and no message. */
+export function reasonOf(error: unknown) {
   const { message, code } = rootCause(error);
-  console.error(message || code);
+  return message || code;
+}
+
+/** Ends a command with the reason in plain words. */
+export function exitWith(error: unknown): never {
+  console.error(reasonOf(error));
   process.exit(1);
 }

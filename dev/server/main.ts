@@ -1,4 +1,4 @@
-import { exitWith, rootCause } from '../../server/rootCause';
+import { exitWith, reasonOf } from '../../server/rootCause';
 import { closeOnSignal } from '../../server/shutdown';
 import { createDatabaseIfMissing } from './database';
 import { devSettings } from './settings';
@@ -9,9 +9,8 @@ async function main() {
   try {
     await createDatabaseIfMissing(DATABASE_URL);
   } catch (error) {
-    const { message, code } = rootCause(error);
     console.log(
-      `PostgreSQL doesn't answer (${message || code}), so the app runs offline. Start it, or set DATABASE_URL.`,
+      `PostgreSQL doesn't answer (${reasonOf(error)}), so the app runs offline. Start it, or set DATABASE_URL.`,
     );
     return;
   }

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { reasonOf } from '../rootCause';
 import { migrateDatabase } from './migrate';
 import { isOutage } from './outage';
 
@@ -18,7 +19,9 @@ export async function openDatabase(
   url: string,
   poolOptions: Pick<pg.PoolConfig, 'max' | 'query_timeout'> = {},
 ) {
-  await migrateDatabase(connectionOptions(url));
+  await migrateDatabase(connectionOptions(url)).catch((error: unknown) => {
+    throw new Error(`The database in DATABASE_URL can't be used: ${reasonOf(error)}`);
+  });
   const pool = new pg.Pool({ ...connectionOptions(url), ...poolOptions });
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => undefined);

@@ -11,6 +11,9 @@ export async function migrateDatabase(connection: pg.ClientConfig) {
   const client = new pg.Client(connection);
   await client.connect();
   try {
+    await client.query("select '𠮷'").catch(() => {
+      throw new Error("it can't hold Japanese text. Create it with the encoding UTF8.");
+    });
     await client.query("select pg_advisory_lock(hashtext('tsuzuri migrations'))");
     await migrate(drizzle({ client }), { migrationsFolder });
   } finally {

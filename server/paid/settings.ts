@@ -2,16 +2,10 @@ import { POLISH_TIMEOUT_MS } from '@tsuzuri/contract';
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { allOrNone, countBetween, positiveCount, webAddress } from '../settingRules';
 
 /** Leaves time for the server's refusal to reach the app before the app gives up. */
 export const LONGEST_POLISH_SECONDS = POLISH_TIMEOUT_MS / 1000 - 5;
-
-/** Each group is given whole or not at all. */
-const GROUPS = [
-  ['APPLE_BUNDLE_ID', 'APPLE_APP_ID', 'APPLE_ROOT_CERTIFICATES'],
-  ['GOOGLE_PACKAGE_NAME', 'GOOGLE_SERVICE_ACCOUNT'],
-  ['POLISH_URL', 'POLISH_MODEL'],
-] as const;
 
 const readAs = <Value>(read: (text: string) => Value, message: string) =>
   z.string().transform((text, context) => {
@@ -35,33 +29,24 @@ const readObject = (json: string) => z.record(z.string(), z.unknown()).parse(JSO
 export const paidSettingsSchema = z
   .object({
     APPLE_BUNDLE_ID: z.string().optional(),
-    APPLE_APP_ID: z.coerce.number().int().positive().optional(),
+    APPLE_APP_ID: positiveCount.optional(),
     APPLE_ROOT_CERTIFICATES: readAs(
       readCertificates,
-      'must be certificate files, separated by commas',
+      'must be certificate files that can be read, separated by commas',
     ).optional(),
-    APPLE_ONLINE_CHECKS: z.stringbool().default(true),
+    APPLE_ONLINE_CHECKS: z.stringbool('must be true or false').default(true),
     GOOGLE_PACKAGE_NAME: z.string().optional(),
     GOOGLE_SERVICE_ACCOUNT: readAs(readServiceAccount, 'must be the path of a JSON key file').optional(),
-    POLISH_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+    POLISH_URL: webAddress.optional(),
     POLISH_MODEL: z.string().optional(),
     POLISH_API_KEY: z.string().optional(),
     POLISH_EXTRA_BODY: readAs(readObject, 'must be a JSON object').optional(),
-    POLISH_TIMEOUT_SECONDS: z.coerce
-      .number()
-      .int()
-      .positive()
-      .max(LONGEST_POLISH_SECONDS)
-      .default(LONGEST_POLISH_SECONDS),
+    POLISH_TIMEOUT_SECONDS: countBetween(1, LONGEST_POLISH_SECONDS).default(LONGEST_POLISH_SECONDS),
   })
-  .superRefine((settings, context) => {
-    for (const group of GROUPS) {
-      const given = group.find((name) => settings[name]);
-      for (const name of group) {
-        if (given && !settings[name])
-          context.addIssue({ code: 'custom', path: [name], message: `is needed with ${given}` });
-      }
-    }
-  });
+  .check(
+    allOrNone('APPLE_BUNDLE_ID', 'APPLE_APP_ID', 'APPLE_ROOT_CERTIFICATES'),
+    allOrNone('GOOGLE_PACKAGE_NAME', 'GOOGLE_SERVICE_ACCOUNT'),
+    allOrNone('POLISH_URL', 'POLISH_MODEL'),
+  );
 
 export type PaidSettings = z.infer<typeof paidSettingsSchema>;
