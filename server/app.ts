@@ -3,6 +3,7 @@ import fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { addressRoutes } from './addresses/routes';
 import type { ServerContext } from './context';
+import { creditRoutes } from './credits/routes';
 import { openDatabase } from './db/connect';
 import { openFileStore } from './fileStore';
 import { HttpError, replyWithError } from './http/errors';
@@ -14,7 +15,8 @@ import { addSecurityHeaders } from './http/securityHeaders';
 import { addAuthentication } from './installs/authenticate';
 import { installRoutes } from './installs/routes';
 import { recipientRoutes } from './page/routes';
-import { paidRoutes, type PaidParts } from './paid/plugin';
+import type { PaidParts } from './paid/parts';
+import { polishRoutes } from './polish/routes';
 import { privacyRoutes } from './privacy/routes';
 import type { Settings } from './settings';
 import { shareRoutes } from './shares/routes';
@@ -69,7 +71,8 @@ export async function createServer({ settings, paid, now = () => new Date() }: S
   void app.register(shareRoutes, context);
   void app.register(recipientRoutes, { ...context, prefix: '/s' });
   void app.register(addressRoutes, context);
-  void app.register(paidRoutes, { ...context, ...paid });
+  void app.register(creditRoutes, { ...context, ...paid });
+  void app.register(polishRoutes, { ...context, ...paid });
   void app.register(privacyRoutes, context);
   return { app, context };
 }

@@ -1,5 +1,5 @@
 import type { StoreName } from '@tsuzuri/contract';
-import type { PaidParts } from '../../server/paid/plugin';
+import type { PaidParts } from '../../server/paid/parts';
 import { LONGEST_POLISH_SECONDS } from '../../server/paid/settings';
 import { invalidReceipt, worthOf, type VerifiedPurchase } from '../../server/stores/store';
 import { cannedPolish } from './cannedPolish';

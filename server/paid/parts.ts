@@ -1,9 +1,14 @@
 import { JWT } from 'google-auth-library';
 import { createChatRewriter } from '../polish/rewriter';
+import type { PolishParts } from '../polish/routes';
 import { createAppStore } from '../stores/appStore';
 import { createPlayStore } from '../stores/playStore';
-import type { PaidParts } from './plugin';
+import type { Stores } from '../stores/store';
 import type { PaidSettings } from './settings';
+
+export interface PaidParts extends PolishParts {
+  stores: Stores;
+}
 
 function appStoreOf(settings: PaidSettings) {
   const {

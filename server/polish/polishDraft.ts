@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { hashSecret } from '../secrets';
 import type { Rewriter } from './rewriter';
-import { cancelAbandonedRuns, cancelRun, finishRun, startRun, type PolishOrder } from './runs';
+import { cancelRun, finishRun, startRun, type PolishOrder } from './runs';
 
 const POLL_MS = 200;
 
@@ -17,14 +17,11 @@ interface PolishCall {
 
 const timedOut = () => new HttpError(504, 'polish_timeout', 'The model took too long. No credit was used.');
 const failed = (cause: unknown) =>
-  Object.assign(new HttpError(502, 'polish_failed', 'The model gave no usable text. No credit was used.'), {
-    cause,
-  });
+  new HttpError(502, 'polish_failed', 'The model gave no usable text. No credit was used.', { cause });
 
 /** A request with the same key may be running on any instance. This one waits for its result. */
 async function startInTurn(context: ServerContext, order: PolishOrder, signal: AbortSignal) {
   while (!signal.aborted) {
-    await cancelAbandonedRuns(context, order.installId);
     const start = await startRun(context, order);
     if (start !== 'running') return start;
     await sleep(POLL_MS);

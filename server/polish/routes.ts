@@ -13,7 +13,7 @@ import { HttpError } from '../http/errors';
 import { every } from '../http/every';
 import { polishDraft } from './polishDraft';
 import type { Rewriter } from './rewriter';
-import { cancelAbandonedRuns, dropOldResults, polishStatus } from './runs';
+import { dropOldResults, polishStatus } from './runs';
 
 export interface PolishParts {
   /** Missing until the operator has named a model. */
@@ -68,10 +68,7 @@ export const polishRoutes: FastifyPluginAsyncZod<ServerContext & PolishParts> = 
         response: { 200: polishStatusSchema },
       },
     },
-    async ({ installId, params }) => {
-      await cancelAbandonedRuns(context, installId);
-      return { status: await polishStatus(context, installId, params.key) };
-    },
+    async ({ installId, params }) => ({ status: await polishStatus(context, installId, params.key) }),
   );
 
   every(app, SWEEP_PAUSE_MS, () => dropOldResults(context));

@@ -41,7 +41,9 @@ const keptResult = ({ result, keptUntil }: Polish, now: Date) =>
   keptUntil && keptUntil > now ? result : null;
 
 /** Takes the credit before the model works, so that requests made at once can't spend the same one. */
-export function startRun({ db, now }: Context, { installId, key, draftDigest }: PolishOrder) {
+export async function startRun(context: Context, { installId, key, draftDigest }: PolishOrder) {
+  const { db, now } = context;
+  await cancelAbandonedRuns(context, installId);
   return walletTransaction(db, async (tx): Promise<Run | { result: string } | 'running'> => {
     const [wallet] = await selectWalletOf(tx, installId).for('no key update');
     const [earlier] = key === null ? [] : await selectByKey(tx, installId, key);
@@ -102,7 +104,7 @@ export function cancelRun({ db }: Context, run: Run) {
   });
 }
 
-/** Gives back what a crashed server took. Every route that shows or spends a balance calls it first. */
+/** Gives back what a crashed server took. Whatever shows or spends a balance calls it first. */
 export async function cancelAbandonedRuns(context: Context, installId: string) {
   const { db, now } = context;
   const abandoned = await db
@@ -112,11 +114,9 @@ export async function cancelAbandonedRuns(context: Context, installId: string) {
   for (const { id, runId } of abandoned) if (runId) await cancelRun(context, { id, runId });
 }
 
-export async function polishStatus(
-  { db, now }: Context,
-  installId: string,
-  key: string,
-): Promise<PolishStatus> {
+export async function polishStatus(context: Context, installId: string, key: string): Promise<PolishStatus> {
+  const { db, now } = context;
+  await cancelAbandonedRuns(context, installId);
   const [polish] = await selectByKey(db, installId, key);
   if (!polish) return 'unpaid';
   if (polish.runId) return 'running';

@@ -42,9 +42,7 @@ export const invalidReceipt = (message: string) => new HttpError(422, 'invalid_r
 export const wrongProduct = () => invalidReceipt('The receipt is for another product.');
 
 export const storeUnavailable = (cause: unknown) =>
-  Object.assign(new HttpError(503, 'store_unavailable', 'The store could not be asked. Try again later.'), {
-    cause,
-  });
+  new HttpError(503, 'store_unavailable', 'The store could not be asked. Try again later.', { cause });
 
 export function worthOf(store: StoreName, sku: string, quantity = 1) {
   const product = productOfSku(store, sku);

@@ -1,4 +1,3 @@
-import { authorizationOf } from '@tsuzuri/contract';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -29,11 +28,6 @@ export async function testServer({ env, ...parts }: { env?: Environment } & Part
   return {
     app,
     context,
-    /** Registers an install, and gives the headers that speak for it. */
-    async install() {
-      const reply = await app.inject({ method: 'POST', url: '/v1/install' });
-      return { authorization: authorizationOf(reply.json()) };
-    },
     async close() {
       await app.close();
       await storage.remove();

@@ -4,7 +4,7 @@ import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { devSettings } from '../../dev/server/settings';
 import { createServer } from '../../server/app';
 import { recordVoidedPurchases } from '../../server/credits/refunds';
-import type { PaidParts } from '../../server/paid/plugin';
+import type { PaidParts } from '../../server/paid/parts';
 import { createChatRewriter } from '../../server/polish/rewriter';
 import { createAppStore } from '../../server/stores/appStore';
 import { createPlayStore } from '../../server/stores/playStore';
