@@ -161,6 +161,16 @@ describe('only Google', () => {
     await expectRefused('google', 'pro', server.play.sell('pro', { purchaseState: 1 }), 'purchase_refunded');
   });
 
+  test('the server acknowledges what it grants, so that Play doesn’t refund spent credits by itself', async () => {
+    const phone = await server.install();
+    const token = server.play.sell('credits_200');
+    for (const readOnly of [true, false]) {
+      server.play.state.readOnly = readOnly;
+      expect((await phone.redeem('google', 'credits_200', token)).body.aiCredits).toBe(200);
+      expect(server.play.isAcknowledged(token)).toBe(!readOnly);
+    }
+  });
+
   test('an outage at Play is not taken for a bad receipt', async () => {
     server.play.state.down = true;
     await expectRefused('google', 'pro', server.play.sell('pro'), 'store_unavailable');

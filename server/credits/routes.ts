@@ -55,10 +55,12 @@ export const creditRoutes: FastifyPluginAsyncZod<ServerContext & { stores: Store
         response: { 200: entitlementSchema },
       },
     },
-    async ({ installId, body: { store, productId, receipt } }) => {
+    async ({ installId, log, body: { store, productId, receipt } }) => {
       const purchase = await configured(store).verify(productId, receipt);
       const { refunded } = await redeemPurchase(db, { ...purchase, store, installId });
       if (refunded) throw new HttpError(422, 'purchase_refunded', 'The purchase was refunded or cancelled.');
+      // The app acknowledges too, so a failure here refuses nothing.
+      await purchase.acknowledge?.().catch((error: unknown) => log.warn({ err: error }, 'not acknowledged'));
       return entitlementOf(installId);
     },
   );

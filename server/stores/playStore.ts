@@ -18,10 +18,17 @@ interface PlayStoreOptions {
   rootUrl: string;
 }
 
+interface PlayRequest {
+  method?: 'POST';
+  params?: Record<string, string>;
+  alsoAccepted?: number[];
+}
+
 const TIMEOUT_MS = 10_000;
 const PURCHASED = 0;
 const CANCELLED = 1;
 const TEST_PURCHASE = 0;
+const ACKNOWLEDGED = 1;
 /** How Play answers a token that is made up, another app's or another product's. */
 const BAD_TOKEN_STATUSES = [400, 404, 410];
 const TOKEN = /^[\w-][\w.:=+/-]*$/;
@@ -29,6 +36,7 @@ const TOKEN = /^[\w-][\w.:=+/-]*$/;
 const purchaseSchema = z.object({
   purchaseState: z.int(),
   purchaseType: z.int().optional(),
+  acknowledgementState: z.int().optional(),
   productId: z.string().optional(),
   quantity: z.int().positive().optional(),
 });
@@ -43,14 +51,16 @@ const voidedPageSchema = z.object({
 /** A token opens its wallet, so only its hash is stored. Not every purchase has an order id. */
 const transactionIdOf = hashSecret;
 
+const pathOf = (sku: string, token: string) => `products/${sku}/tokens/${encodeURIComponent(token)}`;
+
 export function createPlayStore({ packageName, auth, rootUrl }: PlayStoreOptions): PlayStore {
-  const get = (path: string, params: Record<string, string> = {}, alsoAccepted: number[] = []) =>
+  const ask = (path: string, { alsoAccepted = [], ...request }: PlayRequest) =>
     auth
       .request({
+        ...request,
         url: `${rootUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`,
-        params,
         timeout: TIMEOUT_MS,
-        validateStatus: (status) => status === 200 || alsoAccepted.includes(status),
+        validateStatus: (status) => (status >= 200 && status < 300) || alsoAccepted.includes(status),
       })
       .catch(({ status, code }: { status?: number; code?: string }) => {
         throw storeUnavailable(fault(`play_failed_${status ?? code}`));
@@ -58,11 +68,7 @@ export function createPlayStore({ packageName, auth, rootUrl }: PlayStoreOptions
 
   async function lookUp(sku: string, token: string) {
     if (!TOKEN.test(token)) return null;
-    const { status, data } = await get(
-      `products/${sku}/tokens/${encodeURIComponent(token)}`,
-      {},
-      BAD_TOKEN_STATUSES,
-    );
+    const { status, data } = await ask(pathOf(sku, token), { alsoAccepted: BAD_TOKEN_STATUSES });
     return status === 200 ? purchaseSchema.parse(data) : null;
   }
 
@@ -72,7 +78,7 @@ export function createPlayStore({ packageName, auth, rootUrl }: PlayStoreOptions
       const purchase = await lookUp(sku, token);
       if (!purchase) throw invalidReceipt('Google Play knows no such purchase of this product.');
 
-      const { purchaseState, purchaseType, productId = sku, quantity = 1 } = purchase;
+      const { purchaseState, purchaseType, acknowledgementState, productId = sku, quantity = 1 } = purchase;
       if (productId !== sku) throw wrongProduct();
       if (purchaseState !== PURCHASED && purchaseState !== CANCELLED) {
         throw new HttpError(409, 'purchase_pending', 'The purchase has not been paid for yet.');
@@ -84,6 +90,9 @@ export function createPlayStore({ packageName, auth, rootUrl }: PlayStoreOptions
         credits: credits * quantity,
         sandbox: purchaseType === TEST_PURCHASE,
         refundedAt: purchaseState === CANCELLED ? new Date() : null,
+        ...(acknowledgementState !== ACKNOWLEDGED && {
+          acknowledge: () => ask(`${pathOf(sku, token)}:acknowledge`, { method: 'POST' }),
+        }),
       };
     },
 
@@ -91,7 +100,9 @@ export function createPlayStore({ packageName, auth, rootUrl }: PlayStoreOptions
       const notices: RefundNotice[] = [];
       let token: string | undefined;
       do {
-        const page = voidedPageSchema.parse((await get('voidedpurchases', token ? { token } : {})).data);
+        const page = voidedPageSchema.parse(
+          (await ask('voidedpurchases', { params: token ? { token } : {} })).data,
+        );
         for (const { purchaseToken, voidedTimeMillis } of page.voidedPurchases) {
           notices.push({
             transactionId: transactionIdOf(purchaseToken),

@@ -11,6 +11,8 @@ export interface VerifiedPurchase {
   credits: number;
   sandbox: boolean;
   refundedAt: Date | null;
+  /** Present while Play waits to hear of the delivery. After three days it would refund what may be spent. */
+  acknowledge?(): Promise<unknown>;
 }
 
 export interface RefundNotice extends RefundDecision {

@@ -102,7 +102,7 @@ export function paidServer(): PaidServer {
   afterAll(() => server.close());
   afterEach(async () => {
     server.model.reset();
-    Object.assign(server.play.state, { down: false, voided: [] });
+    Object.assign(server.play.state, { down: false, readOnly: false, voided: [] });
     const { rows } = await server.context.db.execute(
       sql`select id from wallets where balance <> (select coalesce(sum(amount), 0) from ledger where wallet_id = wallets.id)`,
     );

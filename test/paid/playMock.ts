@@ -10,14 +10,19 @@ interface PlayPurchase {
   packageName: string;
   productId: string;
   purchaseState: number;
+  acknowledgementState?: number;
   purchaseType?: number;
   quantity?: number;
 }
 
-/** The two calls of the Play Developer API that the server makes. */
+/** The calls of the Play Developer API that the server makes. */
 export async function startPlayMock() {
   const purchases = new Map<string, PlayPurchase>();
-  const state = { down: false, voided: [] as { purchaseToken: string; voidedTimeMillis: string }[] };
+  const state = {
+    down: false,
+    readOnly: false,
+    voided: [] as { purchaseToken: string; voidedTimeMillis: string }[],
+  };
 
   const server = await serveOnLoopback((request) => {
     if (state.down) return { status: 403, body: { error: { code: 403, message: 'Quota exceeded' } } };
@@ -32,14 +37,17 @@ export async function startPlayMock() {
         body: state.voided.length ? { voidedPurchases: state.voided.slice(start, end), tokenPagination } : {},
       };
     }
-    const [, app, token = ''] =
-      /^\/androidpublisher\/v3\/applications\/(.+)\/purchases\/products\/\w+\/tokens\/([^/]+)$/.exec(
+    const [, app, token = '', acknowledges] =
+      /^\/androidpublisher\/v3\/applications\/(.+)\/purchases\/products\/\w+\/tokens\/([^/:]+)(:acknowledge)?$/.exec(
         pathname,
       ) ?? [];
     const { packageName, ...purchase } = purchases.get(decodeURIComponent(token)) ?? {};
     if (!packageName || packageName !== app)
       return { status: 400, body: { error: { code: 400, message: 'Invalid Value' } } };
-    return { body: purchase };
+    if (!acknowledges) return { body: purchase };
+    if (request.method !== 'POST' || state.readOnly) return { status: 403, body: {} };
+    purchases.get(decodeURIComponent(token))!.acknowledgementState = 1;
+    return { status: 204, body: '' };
   });
 
   // A fixed token, so that the library has no reason to call anything but the mock.
@@ -55,6 +63,7 @@ export async function startPlayMock() {
       purchases.set(token, { packageName: PACKAGE_NAME, productId, purchaseState: 0, ...changes });
       return token;
     },
+    isAcknowledged: (token: string) => purchases.get(token)!.acknowledgementState === 1,
     completePayment: (token: string) => void (purchases.get(token)!.purchaseState = 0),
     /** Only the list tells of it: the token itself still reads as purchased. */
     refund: (purchaseToken: string) =>
