@@ -2,7 +2,8 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { loadPolish, needsCredits, requestPolish } from '@/services/polish/requestPolish';
+import { needsCredits, requestPolish } from '@/services/polish/requestPolish';
+import { loadPolish } from '@/services/polish/storedPolish';
 import { useAction } from './useAction';
 import { useStored } from './useStored';
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { loadJobRecord } from '@/services/jobRecord';
 import { updateJob } from '@/services/jobs/updateJob';
-import { acceptPolish } from '@/services/polish/acceptPolish';
-import { discardPolish, loadPolish, needsCredits, requestPolish } from '@/services/polish/requestPolish';
+import { needsCredits, requestPolish } from '@/services/polish/requestPolish';
+import { acceptPolish, discardPolish, loadPolish } from '@/services/polish/storedPolish';
 import { refreshEntitlement } from '@/services/purchases/entitlement';
 import { buyProduct } from '@/services/purchases/purchase';
 import { syncPurchases } from '@/services/purchases/sync';
@@ -90,6 +90,18 @@ test.each([
   await updateJob(taro.app, jobId, { draftText: '書き直した' });
   await requestPolish(taro.app, jobId);
   expect((await loadPolish(taro.app, jobId))?.draft).toBe(polished);
+  expect(await state()).toEqual({ result: '清書 1', credits: 9 });
+});
+
+test('a paid result still waits on a new phone until that phone has found its wallet', async () => {
+  const { taro, jobId, state } = await withTenCredits();
+  taro.losses['/v1/polish'] = ['reply', 'reply'];
+  await requestPolish(taro.app, jobId).catch(() => undefined);
+  taro.moveToNewPhone();
+  taro.account.state.reachable = false;
+  await syncPurchases(taro.app);
+  taro.account.state.reachable = true;
+  await syncPurchases(taro.app);
   expect(await state()).toEqual({ result: '清書 1', credits: 9 });
 });
 

@@ -1,7 +1,7 @@
 import { countCharacters, draftProblem, MAX_DRAFT_CHARACTERS } from '@tsuzuri/contract';
 import pLimit from 'p-limit';
 import { selectJob } from '@/db/jobRecord';
-import { polishes, selectPolish, type Polish } from '@/db/polishes';
+import { polishes, type Polish } from '@/db/polishes';
 import { updateEntitlement } from '@/db/settings';
 import { jobText } from '@/report/jobLabels';
 import { AppError, isAppError } from '@/utils/errors';
@@ -9,15 +9,9 @@ import { loadJobRecord } from '../jobRecord';
 import { perApp } from '../perApp';
 import { loadEntitlement, refreshEntitlement } from '../purchases/entitlement';
 import type { Services } from '../services';
+import { discardPolish, loadPolish } from './storedPolish';
 
 const polishQueue = perApp(() => pLimit(1));
-
-export const loadPolish = ({ database }: Services, jobId: string) =>
-  database.read((db) => selectPolish(db, jobId));
-
-export async function discardPolish({ database }: Services, jobId: string) {
-  await database.write((db) => polishes.remove(db, jobId));
-}
 
 /** Why a text can't be sent, if it can't. */
 export function draftError(draft: string): AppError | null {
@@ -53,12 +47,18 @@ async function send(services: Services, jobId: string, polish: Polish) {
   return true;
 }
 
+/** On a new phone every key reads as unpaid until the refresh has found the wallet. */
+async function statusOf(services: Services, { requestKey }: Polish) {
+  await refreshEntitlement(services);
+  return services.credits.polishStatus(requestKey);
+}
+
 /** The key is stored before anything is sent, so that a reply lost to a crash can be asked for again. */
 async function polishToSend(services: Services, jobId: string, draft: string, unanswered: Polish | null) {
-  const { credits, database, newId, now } = services;
+  const { database, newId, now } = services;
   if (unanswered?.draft === draft) return unanswered;
   // The text has changed since. If the earlier one was charged for, its result comes first.
-  if (unanswered && (await credits.polishStatus(unanswered.requestKey)) !== 'unpaid') return unanswered;
+  if (unanswered && (await statusOf(services, unanswered)) !== 'unpaid') return unanswered;
 
   const polish = { requestKey: newId(), draft, result: null };
   await database.write((db) => polishes.put(db, jobId, polish, now()));
@@ -90,12 +90,12 @@ export function requestPolish(services: Services, jobId: string): Promise<'ready
 
 /** Fetches results that were charged for but never arrived. It spends no credit. */
 export function collectLostPolishes(services: Services): Promise<void> {
-  const { credits, database } = services;
+  const { database } = services;
   return polishQueue(services)(async () => {
     for (const { key: jobId, payload: polish } of await database.read(polishes.list)) {
       const job = await database.read((db) => selectJob(db, jobId));
       if (job && polish.result) continue;
-      const status = job && (await credits.polishStatus(polish.requestKey));
+      const status = job && (await statusOf(services, polish));
       if (status === 'paid') await send(services, jobId, polish);
       else if (status !== 'running') await discardPolish(services, jobId);
     }

@@ -1,6 +1,13 @@
+import { polishes, selectPolish } from '@/db/polishes';
 import { updateJob } from '../jobs/updateJob';
 import type { Services } from '../services';
-import { discardPolish, loadPolish } from './requestPolish';
+
+export const loadPolish = ({ database }: Services, jobId: string) =>
+  database.read((db) => selectPolish(db, jobId));
+
+export async function discardPolish({ database }: Services, jobId: string) {
+  await database.write((db) => polishes.remove(db, jobId));
+}
 
 /** The text is saved first, so a crash in between offers the result again and never loses it. */
 export async function acceptPolish(services: Services, jobId: string) {
