@@ -36,6 +36,7 @@ export const polish = {
       en: 'A number, amount, date or model code differs. Check it before you accept.',
     },
     dropped: { ja: '下書きだけにある：{{facts}}', en: 'Only in the draft: {{facts}}' },
+    reordered: { ja: '順序が入れ替わっている：{{facts}}', en: 'In another order: {{facts}}' },
     added: { ja: '清書だけにある：{{facts}}', en: 'Only in the result: {{facts}}' },
   },
   errors: {

@@ -7,7 +7,7 @@ import { differingFacts } from '@/services/polish/facts';
 export function FactNotice({ draft, result }: { draft: string; result: string }) {
   const t = useT();
   const facts = differingFacts(draft, result);
-  const sides = (['dropped', 'added'] as const).filter((side) => facts[side].length > 0);
+  const sides = (['dropped', 'added', 'reordered'] as const).filter((side) => facts[side].length > 0);
 
   if (sides.length === 0) return <Notice tone="green" message={t('polish.facts.same')} />;
   return (

@@ -1,97 +1,32 @@
-import { numeralValue } from './numerals';
+import { findFacts, type Fact } from './findFacts';
 
-/** Finds one kind of fact, and names it so that two spellings of the same fact get the same name. */
-interface FactRule {
-  pattern: RegExp;
-  name(...groups: string[]): string;
+const isIn = (facts: Fact[]) => (fact: Fact) => facts.some(({ name }) => name === fact.name);
+
+const onlyIn = (facts: Fact[], others: Fact[]) => facts.filter((fact) => !isIn(others)(fact));
+
+/** Whether `whole` has all of `part` in the same order, however often it repeats some in between. */
+const keepsOrder = (part: Fact[], whole: Fact[]) =>
+  whole.reduce((found, { name }) => found + Number(name === part[found]?.name), 0) === part.length;
+
+/** Two prices that have swapped items look like two sentences that have swapped places, so both are listed. */
+function reordered(before: Fact[], after: Fact[]) {
+  return [...new Set(before.map(({ kind }) => kind))].flatMap((kind) => {
+    const was = before.filter((fact) => fact.kind === kind).filter(isIn(after));
+    const now = after.filter(isIn(was));
+    if (keepsOrder(was, now) || keepsOrder(now, was)) return [];
+    return now.filter(({ name }, place) => name !== was[place]?.name);
+  });
 }
 
-const rule = (source: string, name: FactRule['name']): FactRule => ({
-  pattern: new RegExp(source, 'gi'),
-  name,
-});
+const asWritten = (facts: Fact[]) => [...new Map(facts.map(({ name, written }) => [name, written])).values()];
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\b\\.?`;
-const DAY = '(\\d{1,2})(?:st|nd|rd|th)?\\b';
-const ARABIC = '\\d+(?:,\\d{3})*(?:\\.\\d+)?';
-const NUMBER = `${ARABIC}(?:[百千万億]+(?:${ARABIC})?)*`;
-const KANJI_NUMBER = '[〇一二三四五六七八九十百千][〇一二三四五六七八九十百千万億]*';
-const ANY_NUMBER = `(${NUMBER}|${KANJI_NUMBER})`;
-// Without a counter, kanji numerals are mostly parts of words: 一部, 十分, 万一.
-const COUNTER = '(?:[箇かヶカケヵ]所|[個本台枚回件名人基点号])';
-const PERIOD = '([箇かヶカケヵ]月|時間|週間|[年月日])';
-const UNIT_NAMES: Record<string, string> = {
-  ミリメートル: 'mm',
-  ミリ: 'mm',
-  センチメートル: 'cm',
-  センチ: 'cm',
-  平方メートル: 'm2',
-  平米: 'm2',
-  メートル: 'm',
-  リットル: 'l',
-  パーセント: '%',
-  度: '°c',
-};
-const UNIT = `(${Object.keys(UNIT_NAMES).join('|')}|%|(?:[mck]?m[23]?|[km]?g|m?l|[km]?pa|k?[wv]|m?a|[km]?ω|hz|°c)(?![a-z\\d]))`;
-
-const dateName = (year: string, month: string, day: string) =>
-  `date ${[year, month, day].map(numeralValue).join('-')}`;
-const monthNumber = (month: string) => String(MONTHS.indexOf(month.toLowerCase()) + 1);
-const timeName = (hour: string, minute: string) =>
-  `time ${Number(hour)}:${minute === '半' ? 30 : parseInt(minute || '0', 10)}`;
-const codeName = (code: string) => `code ${code.toUpperCase()}`;
-
-/** In order: what one rule has matched is hidden from the rest. */
-const RULES = [
-  rule('(\\d{4})[-./](\\d{1,2})[-./](\\d{1,2})\\b', dateName),
-  rule(`(?:${ANY_NUMBER}年 ?)?${ANY_NUMBER}月 ?${ANY_NUMBER}日`, dateName),
-  rule('\\b(\\d{1,2})/(\\d{1,2})\\b', (month, day) => dateName('', month, day)),
-  rule(`\\b${MONTH} ${DAY}(?:,? (\\d{4}))?`, (month, day, year) => dateName(year, monthNumber(month), day)),
-  rule(`\\b${DAY} ${MONTH}(?:,? (\\d{4}))?`, (day, month, year) => dateName(year, monthNumber(month), day)),
-  rule('(\\d{1,2}):(\\d{2})', timeName),
-  rule('(\\d{1,2})時(?!間)(半|\\d{1,2}分)?', timeName),
-  rule('\\b([a-z]+(?:-[a-z]+)*-?\\d[a-z\\d]*(?:[-#][a-z\\d]+|\\.\\d[a-z\\d]*)*)', codeName),
-  rule(
-    `¥ ?(${NUMBER})|${ANY_NUMBER} ?(?:円|yen\\b)`,
-    (before, after) => `yen ${numeralValue(before || after)}`,
-  ),
-  rule(
-    `(\\B[-−]|マイナス)?(${NUMBER}) ?${UNIT}`,
-    (minus, number, unit) =>
-      `${minus && '-'}${numeralValue(number)} ${UNIT_NAMES[unit] ?? unit.toLowerCase()}`,
-  ),
-  rule(
-    `${ANY_NUMBER}${PERIOD}`,
-    (number, period) => `${numeralValue(number)} ${period.replace(/.月/, 'か月')}`,
-  ),
-  rule(`${ANY_NUMBER}(?:階|f\\b)`, (number) => `floor ${numeralValue(number)}`),
-  rule('\\b(\\d+(?!(?:st|nd|rd|th|am|pm)\\b)[a-z][a-z\\d]*(?:-[a-z\\d]+)*)', codeName),
-  rule(`(${NUMBER})${COUNTER}?|(${KANJI_NUMBER})${COUNTER}`, (arabic, kanji) =>
-    String(numeralValue(arabic || kanji)),
-  ),
-];
-
-/** Each fact's name, with how the text writes it. */
-function factsIn(text: string) {
-  const facts = new Map<string, string>();
-  // A Japanese keyboard gives ー or − for the hyphen of a model code.
-  let rest = text.normalize('NFKC').replace(/([a-z\d])[ー‐−–](?=[a-z\d])/gi, '$1-');
-  for (const { pattern, name } of RULES) {
-    for (const [written, ...groups] of rest.matchAll(pattern)) {
-      facts.set(name(...groups.map((group) => group ?? '')), written);
-    }
-    rest = rest.replace(pattern, '\n');
-  }
-  return facts;
-}
-
-const onlyIn = (facts: Map<string, string>, others: Map<string, string>) =>
-  [...facts].filter(([name]) => !others.has(name)).map(([, written]) => written);
-
-/** The numbers, amounts, dates and model codes that only one of the two texts has. */
+/** The numbers, amounts, dates and model codes that only one text has, or that stand in another order. */
 export function differingFacts(draft: string, result: string) {
-  const before = factsIn(draft);
-  const after = factsIn(result);
-  return { dropped: onlyIn(before, after), added: onlyIn(after, before) };
+  const before = findFacts(draft);
+  const after = findFacts(result);
+  return {
+    dropped: asWritten(onlyIn(before, after)),
+    added: asWritten(onlyIn(after, before)),
+    reordered: asWritten(reordered(before, after)),
+  };
 }
