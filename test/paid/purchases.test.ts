@@ -121,6 +121,16 @@ describe.each(STORES)('%s', (store) => {
   });
 });
 
+test.each([
+  ['Request Canceled', 'common.errors.cancelled'],
+  ['The network connection was lost.', 'store.errors.storeUnreachable'],
+])('a restore whose Apple sign-in ends in "%s" is %s', async (message, key) => {
+  const taro = customerOf(server, 'apple');
+  taro.account.iap.syncIOS = () =>
+    Promise.reject(Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' }));
+  await expect(restorePurchases(taro.app)).rejects.toThrow(key);
+});
+
 test('on Play the twins take turns, and a pack is consumed only after its twin is credited', async () => {
   const taro = customerOf(server, 'google');
   await buyProduct(taro.app, 'credits_10');
