@@ -63,6 +63,10 @@ export const documents = {
       ja: 'お客様ご不在のため、サインはいただいておりません。',
       en: 'Customer absent. No signature was taken.',
     },
+    imageLost: {
+      ja: '{{time}}にサインをいただきました（お名前：{{name}}）。\nサインの画像は読み込めないため、掲載しておりません。',
+      en: 'Signed by {{name}} on {{time}}.\nThe signature’s image can’t be read, and is not shown.',
+    },
     changed: {
       ja: 'この報告書は、サインの後に変更されています。',
       en: 'This report was changed after signing.',

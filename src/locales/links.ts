@@ -79,14 +79,6 @@ export const links = {
     keep: { ja: 'そのままにする', en: 'Keep them', one: 'Keep it' },
   },
   errors: {
-    sealLost: {
-      ja: '印影の画像が見つかりません。設定で屋号を入力し直してください。',
-      en: 'The seal’s picture is missing. Type your trade name again in Settings.',
-    },
-    signatureLost: {
-      ja: 'サインの画像が見つかりません。サインをもらい直すか、削除してください。',
-      en: 'The signature’s picture is missing. Have the job signed again, or delete the signature.',
-    },
     offline: {
       ja: 'リンクの作成には通信が必要です。電波の届く場所でお試しください。PDFはオフラインでも作成できます。',
       en: 'Creating a link needs a connection. The PDF can be made offline.',

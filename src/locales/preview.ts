@@ -40,6 +40,7 @@ export const preview = {
     },
     tradeName: { ja: '屋号と印影が未設定です', en: 'No trade name yet, so no seal' },
     signature: { ja: 'サイン後に変更があります', en: 'The signature is out of date' },
+    signatureImage: { ja: 'サインの画像が見つかりません', en: 'The signature’s image is missing' },
     unreadable: {
       ja: '読み込めない写真{{count}}枚は載りません',
       en: '{{count}} photos can’t be read and are left out',

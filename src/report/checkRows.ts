@@ -59,7 +59,9 @@ export const INSPECTION_COLUMNS: InspectionColumn[] = [
   { label: 'documents.fields.photo', width: 14, style: NUMBER_STYLE, value: (row) => row.photoNumber ?? '' },
 ];
 
+/** "○ Good". Empty for an item that wasn't checked. */
+export const resultLabel = (t: Translate, result: CheckItem['result']) =>
+  RESULT_MARKS[result] && `${RESULT_MARKS[result]} ${t(`checks.results.${result}`)}`;
+
 export const resultLegend = (t: Translate) =>
-  CHECK_RESULTS.filter((result) => RESULT_MARKS[result])
-    .map((result) => `${RESULT_MARKS[result]} ${t(`checks.results.${result}`)}`)
-    .join('　');
+  CHECK_RESULTS.flatMap((result) => resultLabel(t, result) || []).join('　');

@@ -42,7 +42,7 @@ export interface JobContent {
   /** The same photos by number. */
   photos: ShownPhoto[];
   checks: CheckItem[];
-  signature: (Signature & SignatureState) | null;
+  signature: (Signature & SignatureState & { imageLost: boolean }) | null;
 }
 
 function shownSections(job: Job, photos: Photo[], locale: Locale): ShownSection[] {
@@ -64,11 +64,16 @@ function shownSections(job: Job, photos: Photo[], locale: Locale): ShownSection[
   return shown;
 }
 
-export function jobContent(record: JobRecord, locale: Locale, unreadable: Photo[] = []): JobContent {
+interface LostFiles {
+  photos: Photo[];
+  signatureImage: boolean;
+}
+
+export function jobContent(record: JobRecord, locale: Locale, lost: LostFiles): JobContent {
   const { job, checks, signature } = record;
   const sections = shownSections(
     job,
-    record.photos.filter((photo) => !unreadable.includes(photo)),
+    record.photos.filter((photo) => !lost.photos.includes(photo)),
     locale,
   );
   const state = signatureState(record);
@@ -79,7 +84,7 @@ export function jobContent(record: JobRecord, locale: Locale, unreadable: Photo[
     sections,
     photos: sections.flatMap(({ areas }) => areas.flatMap(({ rows }) => rows.flat())),
     checks,
-    signature: signature && state && { ...signature, ...state },
+    signature: signature && state && { ...signature, ...state, imageLost: lost.signatureImage },
   };
 }
 

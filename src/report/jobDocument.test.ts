@@ -73,6 +73,7 @@ const randomJob = fc.record({
     fc.record({ description: writing(LETTERS.issue, 1500), priority: fc.constantFrom(...PRIORITIES) }),
   ),
   signerName: fc.option(other(40)),
+  signatureLost: fc.boolean(),
 });
 type RandomJob = typeof randomJob extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -94,6 +95,7 @@ function layOut({ layout, cover, locale, issuer, signerName, ...input }: RandomJ
   const content = jobContent(
     { job, photos, checks: input.checks as CheckItem[], issues: [], signature },
     locale,
+    { photos: [], signatureImage: input.signatureLost },
   );
   const summary = input.issues.map((issue) => ({
     issue: { ...issue, createdAt: NOW } as Issue,

@@ -53,12 +53,25 @@ async function replaceImage(
   if (replaced) await files.documents.remove(replaced);
 }
 
+async function drawSeal(services: Services, tradeName: string) {
+  const svg = await sealSvg(services, tradeName);
+  return services.images.draw({ svg, width: SEAL_PIXELS, height: SEAL_PIXELS }, { format: 'png' });
+}
+
+/** The company, with its seal drawn again from the trade name if the file is gone. */
+export const loadSealedCompany = (services: Services) =>
+  sealQueue(services)(async () => {
+    const { documents } = services.files;
+    const company = await loadCompany(services);
+    if (company.sealPath && !(await documents.size(company.sealPath))) {
+      await documents.adopt((await drawSeal(services, company.tradeName)).uri, company.sealPath);
+    }
+    return company;
+  });
+
 async function storeTradeName(services: Services, tradeName: string) {
   if ((await loadCompany(services)).tradeName === tradeName) return;
-  const svg = tradeName && (await sealSvg(services, tradeName));
-  const seal = svg
-    ? await services.images.draw({ svg, width: SEAL_PIXELS, height: SEAL_PIXELS }, { format: 'png' })
-    : null;
+  const seal = tradeName ? await drawSeal(services, tradeName) : null;
   await replaceImage(services, 'sealPath', seal, { tradeName });
 }
 

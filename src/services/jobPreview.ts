@@ -1,10 +1,5 @@
 import { countMissingAfters } from '@/report/missingAfters';
-import { signatureState } from '@/report/signatureState';
-import { loadCompany } from './company';
-import { documentOptions } from './documents/documentOptions';
 import { planJobDocument } from './documents/planJobDocument';
-import { loadJobRecord } from './jobRecord';
-import { whenShotsStored } from './photos/inbox';
 import type { Services } from './services';
 
 /** What a report lacks. None of it stops it from being sent. */
@@ -12,17 +7,18 @@ export interface ReportGaps {
   afters: number;
   tradeName: boolean;
   signature: boolean;
+  signatureImage: boolean;
 }
 
 export async function loadJobPreview(services: Services, jobId: string) {
-  await whenShotsStored(services);
-  const record = await loadJobRecord(services, jobId);
-  const plan = await planJobDocument(services, jobId);
-  const { layout } = await documentOptions(services, record.job);
+  // Without its source, a plan stays equal when only the job's status changes, and isn't printed again.
+  const { source, ...plan } = await planJobDocument(services, jobId);
+  const { signature } = source.content;
   const gaps: ReportGaps = {
-    afters: countMissingAfters(record),
-    tradeName: !(await loadCompany(services)).tradeName,
-    signature: signatureState(record)?.changed ?? false,
+    afters: countMissingAfters(source.record),
+    tradeName: !source.context.issuer.sealPath,
+    signature: !!signature?.changed,
+    signatureImage: !!signature?.imageLost,
   };
-  return { plan, layout, gaps };
+  return { plan, layout: source.options.layout, gaps };
 }

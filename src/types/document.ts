@@ -76,7 +76,6 @@ export interface DocumentOptions {
   layout: Layout;
   cover: boolean;
   issueSummary: boolean;
-  issuer: Issuer;
 }
 
 export interface SummaryEntry {
@@ -93,6 +92,6 @@ export interface DocumentPlan {
   language: Language;
   pages: Page[];
   pageCount: number;
-  /** Missing or damaged, and so left out. */
-  unreadablePhotos: Photo[];
+  /** The names of those that are missing or damaged, and so left out. */
+  unreadablePhotos: string[];
 }

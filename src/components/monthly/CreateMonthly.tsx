@@ -61,7 +61,7 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
           footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} onReplan={create} />}
         >
           <PageList plan={planned.plan}>
-            <UnreadablePhotos jobIds={planned.jobIds} />
+            <UnreadablePhotos names={planned.plan.unreadablePhotos} />
             {planned.recipients.length > 0 && (
               <Notice
                 tone="amber"

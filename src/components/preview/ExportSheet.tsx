@@ -4,7 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { ProPill } from '@/components/common/ProPill';
 import { Sheet } from '@/components/common/Sheet';
-import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
+import { UnreadablePhotosOfJob } from '@/components/storage/UnreadablePhotos';
 import { WORKBOOK_MIME_TYPE } from '@/constants/documents';
 import { usePro } from '@/hooks/usePro';
 import { useSendReport } from '@/hooks/useSendReport';
@@ -44,7 +44,7 @@ export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void
   }
   return (
     <Sheet title={t('preview.exports.title')} onClose={onClose}>
-      <UnreadablePhotos jobIds={[jobId]} />
+      <UnreadablePhotosOfJob jobId={jobId} />
       {!!make.error && <Notice tone="red" message={make.error} />}
       {make.busy ? (
         <ProgressBar label={t('preview.exports.making')} fraction={make.fraction} onCancel={make.cancel} />

@@ -9,7 +9,7 @@ import { useJob } from '@/hooks/useJob';
 import { useT } from '@/hooks/useT';
 import type { ReportGaps } from '@/services/jobPreview';
 
-const GRAVEST_FIRST = ['signature', 'afters', 'tradeName'] as const;
+const GRAVEST_FIRST = ['signature', 'signatureImage', 'afters', 'tradeName'] as const;
 
 interface GapNotesProps {
   jobId: string;
@@ -22,8 +22,10 @@ export function GapNotes({ jobId, gaps, onEnterTradeName }: GapNotesProps) {
   const t = useT();
   const router = useRouter();
   const section = useJob(jobId).data?.sections.find(({ phase }) => phase === 'after')?.key;
+  const sign = () => router.push(`/job/${jobId}/signature`);
   const remedies = {
-    signature: () => router.push(`/job/${jobId}/signature`),
+    signature: sign,
+    signatureImage: sign,
     afters: () => router.push({ pathname: `/job/${jobId}/camera`, params: { section } }),
     tradeName: onEnterTradeName,
   };

@@ -2,18 +2,22 @@ import { NameList } from '@/components/backup/NameList';
 import { Notice } from '@/components/common/Notice';
 import { useMeasured } from '@/hooks/useMeasured';
 import { useT } from '@/hooks/useT';
-import { nameUnreadablePhotos } from '@/services/storage/nameUnreadablePhotos';
+import { nameUnreadablePhotos } from '@/services/documents/namePhotos';
 
 /** Names, before anything is sent, the photos that it would lack. */
-export function UnreadablePhotos({ jobIds }: { jobIds: string[] }) {
+export function UnreadablePhotos({ names }: { names: string[] }) {
   const t = useT();
-  const { data: names } = useMeasured(`unreadablePhotos/${jobIds.join()}`, ['photos'], (services) =>
-    nameUnreadablePhotos(services, jobIds),
-  );
-  if (!names?.length) return null;
+  if (names.length === 0) return null;
   return (
     <Notice tone="amber" message={t('preview.gaps.unreadable', { count: names.length })}>
       <NameList names={names} />
     </Notice>
   );
+}
+
+export function UnreadablePhotosOfJob({ jobId }: { jobId: string }) {
+  const { data: names = [] } = useMeasured(`unreadablePhotos/${jobId}`, ['photos'], (services) =>
+    nameUnreadablePhotos(services, jobId),
+  );
+  return <UnreadablePhotos names={names} />;
 }

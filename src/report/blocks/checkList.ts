@@ -1,7 +1,6 @@
 import { BODY } from '@/constants/documents';
-import { RESULT_MARKS } from '@/constants/findings';
 import { palette } from '@/constants/theme';
-import { checkRows, type CheckRow } from '../checkRows';
+import { checkRows, resultLabel, type CheckRow } from '../checkRows';
 import type { DocumentContext, JobContent } from '../jobContent';
 import { beside, indented, rule, spaced, stack, textBlock, type Block } from '../page/block';
 import { styles } from '../text/styles';
@@ -23,7 +22,7 @@ export function checkList({ t }: DocumentContext, content: JobContent): Block[] 
   return rows.map(({ area, label, result, reading, note, photoNumber }) => {
     const item = reading ? t('documents.withReading', { label, reading }) : label;
     const photo = photoNumber ? t('documents.seePhoto', { number: photoNumber }) : '';
-    const verdict = RESULT_MARKS[result] && `${RESULT_MARKS[result]} ${t(`checks.results.${result}`)}`;
+    const verdict = resultLabel(t, result);
     const weight = result === 'watch' || result === 'repair' ? 700 : 400;
     const line = beside(
       textBlock(area, AREA_WIDTH, styles.cell),

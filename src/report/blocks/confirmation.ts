@@ -1,7 +1,8 @@
 import { BODY } from '@/constants/documents';
-import { formatDate, formatDateTime } from '@/utils/dates';
+import { formatDateTime } from '@/utils/dates';
 import type { DocumentContext, JobContent } from '../jobContent';
 import { EMPTY, spaced, stack, textBlock, type Block } from '../page/block';
+import { signatureNotes } from '../signatureNotes';
 import { centred, flushRight, styles } from '../text/styles';
 import { innerWidth, labelCell, tableRow, textCell } from './table';
 
@@ -28,29 +29,22 @@ function details({ t, locale }: DocumentContext, { signerName, signedAt }: Signe
   );
 }
 
-/** What has happened since the signing. */
-function remarks({ t, locale }: DocumentContext, { changed, textUpdatedAt }: Signed): Block[] {
-  const warning = textCell(t('documents.confirmation.changed'), BODY.width, centred(styles.label));
-  const updated =
-    textUpdatedAt && t('documents.confirmation.textUpdated', { date: formatDate(textUpdatedAt, locale) });
-  return [
-    changed ? tableRow([warning]) : EMPTY,
-    updated ? spaced(0.8, textBlock(updated, BODY.width, flushRight(styles.note))) : EMPTY,
-  ];
-}
-
-/** The customer's signature, or word that nobody was in. Without either there is no box. */
-export function confirmation(context: DocumentContext, { job, signature }: JobContent): Block[] {
-  const { t } = context;
-  const label = labelCell(t('documents.confirmation.heading'), LABEL_WIDTH);
-  if (!signature) {
-    const absent = textCell(t('documents.confirmation.absent'), BODY.width - LABEL_WIDTH);
-    return job.customerAbsent ? [spaced(4, tableRow([label, absent], { minHeight: 12 }))] : [];
-  }
-  const box = tableRow([
-    label,
-    { width: DRAWING_WIDTH, content: drawing(context, signature) },
-    { width: DETAILS_WIDTH, content: details(context, signature) },
-  ]);
-  return [spaced(4, stack(box, ...remarks(context, signature)))];
+/** The customer's signature, or why it isn't there, and what has happened since. Otherwise there is no box. */
+export function confirmation(context: DocumentContext, content: JobContent): Block[] {
+  const { signature } = content;
+  const { instead, changed, textUpdated = '' } = signatureNotes(context, content);
+  const cells = instead
+    ? [textCell(instead, BODY.width - LABEL_WIDTH)]
+    : signature && [
+        { width: DRAWING_WIDTH, content: drawing(context, signature) },
+        { width: DETAILS_WIDTH, content: details(context, signature) },
+      ];
+  if (!cells) return [];
+  const label = labelCell(context.t('documents.confirmation.heading'), LABEL_WIDTH);
+  const box = stack(
+    tableRow([label, ...cells], { minHeight: 12 }),
+    changed ? tableRow([textCell(changed, BODY.width, centred(styles.label))]) : EMPTY,
+    spaced(0.8, textBlock(textUpdated, BODY.width, flushRight(styles.note))),
+  );
+  return [spaced(4, box)];
 }

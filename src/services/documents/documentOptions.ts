@@ -1,7 +1,6 @@
 import { layoutInForce } from '@/report/layouts';
 import type { DocumentOptions } from '@/types/document';
 import type { Job } from '@/types/job';
-import { AppError } from '@/utils/errors';
 import { loadCompany } from '../company';
 import { hasPro } from '../pro';
 import type { Services } from '../services';
@@ -16,16 +15,5 @@ export async function documentOptions(
     layout: layoutInForce(job.layout, pro),
     cover: pro && (job.coverEnabled ?? company.coverEnabled),
     issueSummary: pro && company.issueSummaryEnabled,
-    issuer: {
-      name: company.businessName || company.tradeName,
-      details: pro ? company.companyInfo : '',
-      sealPath: company.sealPath,
-      logoPath: pro ? company.logoPath : null,
-    },
   };
-}
-
-/** For documents that have no free form to fall back on. */
-export async function requirePro(services: Services) {
-  if (!(await hasPro(services))) throw new AppError('documents.errors.needsPro');
 }

@@ -1,5 +1,4 @@
 import { zipSync } from 'fflate';
-import { translator } from '@/locales';
 import { jobFileName } from '@/report/jobContent';
 import { printCopySpec } from '@/report/printCopy';
 import { inspectionSheet } from '@/report/workbook/inspectionSheet';
@@ -9,9 +8,9 @@ import type { TaskOptions } from '@/types/task';
 import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
 import { recipientImage } from '../photos/recipientImage';
-import { loadLocale } from '../preferences';
+import { requirePro } from '../pro';
 import type { Services } from '../services';
-import { documentOptions, requirePro } from './documentOptions';
+import { documentContext } from './documentContext';
 import { loadJobContent } from './loadContent';
 import { workbookFiles } from './workbookFiles';
 
@@ -31,11 +30,9 @@ export async function makeWorkbook(
   { signal, onProgress }: TaskOptions = {},
 ): Promise<{ path: string }> {
   await requirePro(services);
-  const locale = await loadLocale(services);
-  const t = translator(locale.language);
-  const { content } = await loadJobContent(services, jobId, locale);
-  const { issuer } = await documentOptions(services, content.job);
-  const sheet = sheets[kind]({ t, locale, issuer }, content);
+  const context = await documentContext(services);
+  const { content } = await loadJobContent(services, jobId, context.locale);
+  const sheet = sheets[kind](context, content);
   await checkpoint(signal);
   const files = await workbookFiles(sheet);
 

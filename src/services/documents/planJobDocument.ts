@@ -1,26 +1,28 @@
-import { translator } from '@/locales';
 import { jobFileName } from '@/report/jobContent';
 import { jobDocument } from '@/report/jobDocument';
 import type { DocumentPlan } from '@/types/document';
-import { loadLocale } from '../preferences';
 import type { Services } from '../services';
+import { documentContext } from './documentContext';
 import { documentOptions } from './documentOptions';
-import { loadJobContent, loadOpenIssues, unreadableIn } from './loadContent';
+import { loadJobContent } from './loadContent';
+import { loadOpenIssues } from './loadOpenIssues';
+import { namePhotos } from './namePhotos';
 
-export async function planJobDocument(services: Services, jobId: string): Promise<DocumentPlan> {
-  const locale = await loadLocale(services);
-  const loaded = await loadJobContent(services, jobId, locale);
-  const { content } = loaded;
-  const options = await documentOptions(services, content.job);
+/** `source` is the one reading of the job that the pages came from, for whatever must agree with them. */
+export async function planJobDocument(services: Services, jobId: string) {
+  const context = await documentContext(services);
+  const { record, content, unreadable } = await loadJobContent(services, jobId, context.locale);
+  const options = await documentOptions(services, record.job);
   const summary = await loadOpenIssues(services, options.issueSummary ? [jobId] : []);
-  const context = { t: translator(locale.language), locale, issuer: options.issuer };
   const pages = jobDocument(context, content, options, summary.openIssues);
-  return {
+  const plan: DocumentPlan = {
     title: content.title,
-    fileName: jobFileName(content.job, content.title, '.pdf'),
-    language: locale.language,
+    fileName: jobFileName(record.job, content.title, '.pdf'),
+    language: context.locale.language,
     pages,
     pageCount: pages.length,
-    unreadablePhotos: unreadableIn([loaded, summary]),
+    unreadablePhotos: namePhotos([...unreadable, ...summary.unreadable], context.locale),
   };
+  return { ...plan, source: { context, record, content, options, openIssues: summary.openIssues } };
 }
+export type JobPlan = Awaited<ReturnType<typeof planJobDocument>>;

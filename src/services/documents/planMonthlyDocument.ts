@@ -1,4 +1,3 @@
-import { translator } from '@/locales';
 import { jobChapter } from '@/report/jobDocument';
 import { monthlyDocument } from '@/report/monthlyDocument';
 import type { DocumentPlan } from '@/types/document';
@@ -8,11 +7,14 @@ import { formatIsoDate } from '@/utils/dates';
 import { AppError } from '@/utils/errors';
 import { safeFileName } from '@/utils/fileName';
 import { checkpoint } from '@/utils/tasks';
-import { loadLocale } from '../preferences';
+import { requirePro } from '../pro';
 import type { Services } from '../services';
-import { documentOptions, requirePro } from './documentOptions';
-import { loadJobContent, loadOpenIssues, unreadableIn } from './loadContent';
+import { documentContext } from './documentContext';
+import { documentOptions } from './documentOptions';
+import { loadJobContent } from './loadContent';
+import { loadOpenIssues } from './loadOpenIssues';
 import { findMonthlyJobs, jobCountProblem, mixedRecipients, type Period } from './monthlyRules';
+import { namePhotos } from './namePhotos';
 
 /** One recipient's newest addressee and choice of cover. Several recipients have neither. */
 async function recipientChoices(services: Services, jobs: Job[]) {
@@ -36,17 +38,16 @@ export async function planMonthlyDocument(
   if (problem) throw problem;
   if (chosen.length < new Set(jobIds).size) throw new AppError('documents.errors.jobsChanged');
 
-  const locale = await loadLocale(services);
-  const t = translator(locale.language);
+  const context = await documentContext(services);
+  const { t, locale } = context;
   const { addressee, coverEnabled } = await recipientChoices(services, chosen);
-  const { issuer, cover, issueSummary } = await documentOptions(services, { layout: 'report', coverEnabled });
-  const context = { t, locale, issuer };
+  const { cover, issueSummary } = await documentOptions(services, { layout: 'report', coverEnabled });
 
   const jobs = [];
-  for (const { id, layout } of chosen) {
+  for (const { id } of chosen) {
     await checkpoint(signal);
     const loaded = await loadJobContent(services, id, locale);
-    jobs.push({ ...loaded, chapter: jobChapter(context, loaded.content, layout) });
+    jobs.push({ ...loaded, chapter: jobChapter(context, loaded.content, loaded.record.job.layout) });
   }
   const summary = await loadOpenIssues(
     services,
@@ -65,12 +66,13 @@ export async function planMonthlyDocument(
     openIssues,
   });
   const nameParts = [formatIsoDate(from), formatIsoDate(to), t('documents.headings.monthly'), addressee];
+  const unreadable = (issueSummary ? [...jobs, summary] : jobs).flatMap((part) => part.unreadable);
   return {
     title,
     fileName: safeFileName(nameParts, '.pdf'),
     language: locale.language,
     pages,
     pageCount: pages.length,
-    unreadablePhotos: unreadableIn(issueSummary ? [...jobs, summary] : jobs),
+    unreadablePhotos: namePhotos(unreadable, locale),
   };
 }

@@ -4,9 +4,13 @@ import { describe, expect, test } from 'vitest';
 import type { Mark, Photo } from '@/types/photo';
 import { createMemoryShares } from '../../../dev/links/memory';
 import { outlinePdf, plainImage } from '../../../dev/server/sampleShare';
+import { withJobs } from '../../../test/support/documents';
 import { drawPhotoFile, rotationOf } from '../../../test/support/photos';
 import { readPixels } from '../../../test/support/pixels';
 import { testServices } from '../../../test/support/services';
+import { loadCompany, saveTradeName } from '../company';
+import { deleteIssue } from '../issues/deleteIssue';
+import { loadJobPreview } from '../jobPreview';
 import { loadJobRecord } from '../jobRecord';
 import { createJob } from '../jobs/createJob';
 import { deleteJob } from '../jobs/deleteJob';
@@ -29,7 +33,8 @@ async function setUp() {
   const faults = { beforeCall: (_call: string, _name?: string): void | Promise<void> => undefined };
   const server = createMemoryShares({ files: s.files, beforeCall: (...call) => faults.beforeCall(...call) });
   s.shares = server;
-  s.printer = { print: () => s.writeTemporary(outlinePdf(), 'pdf') };
+  let printedHtml = '';
+  s.printer = { print: (html) => ((printedHtml = html), s.writeTemporary(outlinePdf(), 'pdf')) };
   const { id: jobId } = await createJob(s, { templateId: 'before-after', propertyName: 'コーポ青葉' });
   const addPhoto = async (fields: Partial<Photo> = {}, orientation = 1) => {
     const uri = await drawPhotoFile(s, { width: 160, height: 120, orientation, withPosition: true });
@@ -45,7 +50,7 @@ async function setUp() {
     status: async () => (await loadJobRecord(s, jobId)).job.status,
     async share(task?: LinkTask) {
       const made = await createLink(s, jobId, task);
-      return { ...made, ...server.open(made.link.token)! };
+      return { ...made, ...server.open(made.link.token)!, printedHtml };
     },
   };
 }
@@ -110,6 +115,41 @@ describe('what a link holds', () => {
     await s.files.documents.write((await addPhoto()).filePath, 'damaged');
     const { photosLeftOut, files } = await share();
     expect([photosLeftOut, files.length]).toEqual([1, 2]);
+  });
+
+  test('the page, the PDF and the digest are of one state of the job, whatever is written meanwhile', async () => {
+    const { s, jobId, share } = await setUp();
+    const { size } = s.files.documents;
+    let edits = 0;
+    s.files.documents.size = (path) =>
+      updateJob(s, jobId, { draftText: `Edit ${++edits}` }).then(() => size(path));
+    await updateJob(s, jobId, { draftText: 'As read' });
+    const { report, printedHtml } = await share();
+    expect(report.text).toBe('As read');
+    expect(printedHtml).toContain('As read');
+    expect(await listLinks(s, jobId)).toMatchObject([{ outdated: true }]);
+  });
+
+  test('a lost seal is drawn again', async () => {
+    const { s, share } = await setUp();
+    await saveTradeName(s, '山田工務');
+    const path = (await loadCompany(s)).sealPath!;
+    const seal = await s.files.documents.readBase64(path);
+    await s.files.documents.remove(path);
+    const { received, printedHtml } = await share();
+    expect(Buffer.from(received.get('seal.png')!).toString('base64')).toBe(seal);
+    expect(printedHtml).toContain(seal);
+  });
+
+  test('the page and the PDF say alike that a signature’s image is lost, and the preview warns', async () => {
+    const { s, jobId, share } = await setUp();
+    const png = await plainImage(90, 30).png().toBuffer();
+    await s.files.documents.remove((await saveSignature(s, { jobId, signerName: '佐藤', png })).imagePath);
+    const { report, printedHtml } = await share();
+    expect(report.signature).toBeNull();
+    expect(report.signatureNote).toMatch(/^Signed by 佐藤 .*is not shown\.$/s);
+    for (const line of report.signatureNote.split('\n')) expect(printedHtml).toContain(line);
+    expect((await loadJobPreview(s, jobId)).gaps.signatureImage).toBe(true);
   });
 
   test('it says what happened after signing', async () => {
@@ -178,6 +218,25 @@ describe('afterwards', () => {
     expect(await listLinks(s, jobId)).toMatchObject([{ outdated: true }]);
     s.now = () => Date.now() + SHARE_LIFETIME_MS;
     expect(await listLinks(s, jobId)).toEqual([]);
+  });
+
+  test('a link is outdated by a change to an issue that it carries from an earlier visit', async () => {
+    const jobs = [
+      { id: 'january', createdAt: '2027-01-01', issues: [{ description: 'Loose tile' }] },
+      { previousJobId: 'january', createdAt: '2027-02-01' },
+    ];
+    const { services: s, jobIds } = await withJobs({
+      pro: true,
+      company: { issueSummaryEnabled: true },
+      jobs,
+    });
+    const [january, february] = jobIds as [string, string];
+    s.shares = createMemoryShares({ files: s.files });
+    s.printer = { print: () => s.writeTemporary(outlinePdf(), 'pdf') };
+    await createLink(s, february);
+    expect(await listLinks(s, february)).toMatchObject([{ outdated: false }]);
+    await deleteIssue(s, (await loadJobRecord(s, january)).issues[0]!.id);
+    expect(await listLinks(s, february)).toMatchObject([{ outdated: true }]);
   });
 
   test('a new mask or leaving out finds the links that still show the photo', async () => {

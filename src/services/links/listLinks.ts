@@ -1,4 +1,6 @@
 import { selectLiveLinks, type LiveLink } from '@/db/links';
+import { documentOptions } from '../documents/documentOptions';
+import { loadOpenIssues } from '../documents/loadOpenIssues';
 import { loadJobRecord } from '../jobRecord';
 import type { Services } from '../services';
 import { sharedDigest } from './sharedState';
@@ -12,6 +14,8 @@ export async function listLinks(services: Services, jobId: string): Promise<JobL
   const record = await loadJobRecord(services, jobId);
   const links = await services.database.read((db) => selectLiveLinks(db, services.now(), jobId));
   if (links.length === 0) return [];
-  const digest = await sharedDigest(services, record);
+  const options = await documentOptions(services, record.job);
+  const { openIssues } = await loadOpenIssues(services, options.issueSummary ? [jobId] : []);
+  const digest = sharedDigest({ record, options, openIssues });
   return links.map((link) => ({ ...link, outdated: link.digest !== digest }));
 }

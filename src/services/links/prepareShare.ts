@@ -4,17 +4,11 @@ import { IMAGES_AT_ONCE, STORED_PHOTO } from '@/constants/photos';
 import type { ShownPhoto } from '@/report/jobContent';
 import type { DocumentPlan } from '@/types/document';
 import type { TaskOptions } from '@/types/task';
-import { AppError } from '@/utils/errors';
 import { checkpoint } from '@/utils/tasks';
-import { documentOptions } from '../documents/documentOptions';
-import { loadJobContent } from '../documents/loadContent';
 import { planJobDocument } from '../documents/planJobDocument';
 import { printDocument } from '../documents/printDocument';
-import { loadJobRecord } from '../jobRecord';
-import { whenShotsStored } from '../photos/inbox';
 import { recipientImage } from '../photos/recipientImage';
 import type { Folder } from '../ports/files';
-import { loadLocale } from '../preferences';
 import type { Services } from '../services';
 import { photoFile, SEAL_FILE, sharedReport, SIGNATURE_FILE } from './sharedReport';
 import { photoMasksOf, sharedDigest } from './sharedState';
@@ -50,32 +44,24 @@ const printedPhotos = ({ pages }: DocumentPlan) =>
 /** Makes all that a link holds, without the network. The caller removes `pdfPath` from the cache. */
 export async function prepareShare(services: Services, jobId: string, task: TaskOptions) {
   const { documents, cache } = services.files;
-  await whenShotsStored(services);
-  const record = await loadJobRecord(services, jobId);
-  const options = await documentOptions(services, record.job);
   const plan = await planJobDocument(services, jobId);
-  const locale = await loadLocale(services);
-  const { content } = await loadJobContent(services, jobId, locale);
+  const { photos, signature } = plan.source.content;
+  const { sealPath } = plan.source.context.issuer;
 
-  const files: OutgoingFile[] = await outgoingPhotos(services, content.photos, half(task, 0));
-  const pictures = [
-    { name: SEAL_FILE, path: options.issuer.sealPath, ifLost: 'links.errors.sealLost' },
-    { name: SIGNATURE_FILE, path: record.signature?.imagePath, ifLost: 'links.errors.signatureLost' },
-  ] as const;
-  for (const { name, path, ifLost } of pictures) {
-    if (!path) continue;
-    if (!(await documents.size(path))) throw new AppError(ifLost);
-    files.push(await outgoing(services, name, documents, path));
+  const files: OutgoingFile[] = await outgoingPhotos(services, photos, half(task, 0));
+  if (sealPath) files.push(await outgoing(services, SEAL_FILE, documents, sealPath));
+  if (signature && !signature.imageLost) {
+    files.push(await outgoing(services, SIGNATURE_FILE, documents, signature.imagePath));
   }
   const { path: pdfPath } = await printDocument(services, plan, 'standard', half(task, 1));
   files.push(await outgoing(services, SHARE_PDF_NAME, cache, pdfPath));
 
   return {
-    report: sharedReport(content, options, locale),
+    report: sharedReport(plan),
     files,
     pdfPath,
-    digest: await sharedDigest(services, record),
-    photoMasks: photoMasksOf([...content.photos.map(({ photo }) => photo), ...printedPhotos(plan)]),
+    digest: sharedDigest(plan.source),
+    photoMasks: photoMasksOf([...photos.map(({ photo }) => photo), ...printedPhotos(plan)]),
     photosLeftOut: plan.unreadablePhotos.length,
   };
 }

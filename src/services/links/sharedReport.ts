@@ -1,12 +1,10 @@
 import type { SharedReport } from '@tsuzuri/contract';
-import { RESULT_MARKS } from '@/constants/findings';
-import { translator } from '@/locales';
-import { checkRows } from '@/report/checkRows';
-import { jobFileName, type JobContent, type ShownPhoto, type ShownSection } from '@/report/jobContent';
+import { checkRows, resultLabel } from '@/report/checkRows';
+import type { DocumentContext, JobContent, ShownPhoto, ShownSection } from '@/report/jobContent';
 import { layouts } from '@/report/layouts';
-import type { DocumentOptions } from '@/types/document';
-import type { Locale } from '@/types/preferences';
-import { formatDate, formatDateTime, formatLongDate } from '@/utils/dates';
+import { signatureNotes } from '@/report/signatureNotes';
+import { formatDateTime, formatLongDate } from '@/utils/dates';
+import type { JobPlan } from '../documents/planJobDocument';
 
 export const SEAL_FILE = 'seal.png';
 export const SIGNATURE_FILE = 'signature.png';
@@ -26,34 +24,25 @@ function sharedSection({ label, paired, areas }: ShownSection) {
   };
 }
 
-function sharedChecks(content: JobContent, { language }: Locale) {
-  const t = translator(language);
+function sharedChecks({ t }: DocumentContext, content: JobContent) {
   return checkRows(content)
     .map(({ area, label, result, reading, note }) => ({
       area,
       label,
-      result: RESULT_MARKS[result] && `${RESULT_MARKS[result]} ${t(`checks.results.${result}`)}`,
+      result: resultLabel(t, result),
       reading,
       note,
     }))
     .filter(({ result, reading, note }) => result || reading || note);
 }
 
-function signatureNote({ job, signature }: JobContent, locale: Locale): string {
-  const t = translator(locale.language);
-  if (!signature) return job.customerAbsent ? t('documents.confirmation.absent') : '';
-  if (signature.changed) return t('documents.confirmation.changed');
-  if (signature.textUpdatedAt === null) return '';
-  return t('documents.confirmation.textUpdated', { date: formatDate(signature.textUpdatedAt, locale) });
-}
-
 /** The recipient's page as data. Each field is picked by name, so nothing else of a job can reach the server. */
-export function sharedReport(
-  content: JobContent,
-  { issuer, layout }: DocumentOptions,
-  locale: Locale,
-): SharedReport {
-  const { job, title, signature } = content;
+export function sharedReport({ source, fileName }: JobPlan): SharedReport {
+  const { context, content, options } = source;
+  const { locale, issuer } = context;
+  const { job, title } = content;
+  const signature = content.signature?.imageLost ? null : content.signature;
+  const { instead, changed, textUpdated } = signatureNotes(context, content);
   return {
     language: locale.language,
     utcOffsetMinutes: -new Date().getTimezoneOffset(),
@@ -66,13 +55,13 @@ export function sharedReport(
     date: formatLongDate(job.createdAt, locale),
     text: content.text.trimEnd(),
     sections: content.sections.map(sharedSection),
-    checks: layouts[layout].showsChecks ? sharedChecks(content, locale) : [],
+    checks: layouts[options.layout].showsChecks ? sharedChecks(context, content) : [],
     signature: signature && {
       file: SIGNATURE_FILE,
       signerName: signature.signerName,
       signedAt: formatDateTime(signature.signedAt, locale),
     },
-    signatureNote: signatureNote(content, locale),
-    pdfFileName: jobFileName(job, title, '.pdf'),
+    signatureNote: [instead, changed, textUpdated].filter(Boolean).join('\n'),
+    pdfFileName: fileName,
   };
 }

@@ -1,11 +1,8 @@
 import { jobText } from '@/report/jobLabels';
-import type { JobRecord } from '@/types/job';
 import type { ShareLink } from '@/types/link';
 import type { Photo } from '@/types/photo';
 import { digestOf } from '@/utils/digest';
-import { documentOptions } from '../documents/documentOptions';
-import { loadOpenIssues } from '../documents/loadContent';
-import type { Services } from '../services';
+import type { JobPlan } from '../documents/planJobDocument';
 
 // Values by position, never whole objects: a restore may hand back the same record with its keys reordered.
 const marksOf = ({ marks }: Photo) =>
@@ -20,9 +17,12 @@ const maskKeys = (photo: Photo) =>
     .map((mask) => digestOf(mask).slice(0, 12));
 
 /** A digest of the parts of a job that a link shows. The app's language and the job's status are not among them. */
-export async function sharedDigest(services: Services, { job, photos, checks, signature }: JobRecord) {
-  const options = await documentOptions(services, job);
-  const { openIssues } = await loadOpenIssues(services, options.issueSummary ? [job.id] : []);
+export function sharedDigest({
+  record,
+  options,
+  openIssues,
+}: Omit<JobPlan['source'], 'context' | 'content'>) {
+  const { job, photos, checks, signature } = record;
   return digestOf([
     [job.title, job.templateId, job.propertyName, job.address, job.addressee, job.createdAt, jobText(job)],
     [options.layout, job.customerAbsent, signature?.signerName, signature?.signedAt],

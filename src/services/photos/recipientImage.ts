@@ -1,4 +1,3 @@
-import { turned } from '@/report/printCopy';
 import type { Photo } from '@/types/photo';
 import type { Services } from '../services';
 import { cachedCopy } from './copies';
@@ -15,12 +14,8 @@ export async function recipientImage(
   services: Services,
   photo: Photo,
   spec: RecipientImageSpec,
-): Promise<{ path: string; width: number; height: number }> {
-  const storedEdge = Math.max(photo.width, photo.height);
-  const longEdge = Math.min(Math.round(spec.longEdge), storedEdge);
+): Promise<{ path: string }> {
+  const longEdge = Math.min(spec.longEdge, Math.max(photo.width, photo.height));
   const rotation = spec.rotated ? photo.rotation : 0;
-  const path = await cachedCopy(services, 'copies', photo, { longEdge, quality: spec.quality, rotation });
-
-  const scaled = (pixels: number) => Math.max(1, Math.round((pixels * longEdge) / storedEdge));
-  return { path, ...turned({ width: scaled(photo.width), height: scaled(photo.height) }, rotation) };
+  return { path: await cachedCopy(services, 'copies', photo, { longEdge, quality: spec.quality, rotation }) };
 }

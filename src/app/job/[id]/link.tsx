@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Screen } from '@/components/common/Screen';
 import { Txt } from '@/components/common/Txt';
 import { LinkList } from '@/components/links/LinkList';
-import { UnreadablePhotos } from '@/components/storage/UnreadablePhotos';
+import { UnreadablePhotosOfJob } from '@/components/storage/UnreadablePhotos';
 import { useJob, useJobId } from '@/hooks/useJob';
 import { useLinks, useNewLink } from '@/hooks/useLinks';
 import { useOnline } from '@/hooks/useOnline';
@@ -48,7 +48,7 @@ export default function ShareLinkScreen() {
     <Screen {...header} footer={createButton}>
       {!!newLink.error && <Notice tone="red" message={newLink.error} />}
       {!online && <Notice tone="amber" icon="cloud-offline" message={t('links.errors.offline')} />}
-      <UnreadablePhotos jobIds={[jobId]} />
+      <UnreadablePhotosOfJob jobId={jobId} />
       <Loaded query={links} skeleton={<CardSkeleton count={1} />}>
         {(live) => <LinkList links={live} />}
       </Loaded>

@@ -44,8 +44,7 @@ export default function PreviewScreen() {
         {(preview) => (
           <PageList plan={preview.plan}>
             <LayoutPicker value={preview.layout} onChange={(layout) => update.run(jobId, { layout })} />
-            {/* Printing can find more damage, and the key then has the names read again. */}
-            <UnreadablePhotos key={preview.plan.unreadablePhotos.length} jobIds={[jobId]} />
+            <UnreadablePhotos names={preview.plan.unreadablePhotos} />
             <GapNotes jobId={jobId} gaps={preview.gaps} onEnterTradeName={() => setSheet('tradeName')} />
           </PageList>
         )}

@@ -1,0 +1,27 @@
+import { translator } from '@/locales';
+import type { DocumentContext } from '@/report/jobContent';
+import { loadSealedCompany } from '../company';
+import { loadLocale } from '../preferences';
+import { hasPro } from '../pro';
+import type { Services } from '../services';
+
+/** The language and the issuer. Each picture that it names is on disk. */
+export async function documentContext(services: Services): Promise<DocumentContext> {
+  const [locale, pro, company] = await Promise.all([
+    loadLocale(services),
+    hasPro(services),
+    loadSealedCompany(services),
+  ]);
+  const { sealPath, logoPath } = company;
+  const showsLogo = pro && logoPath && (await services.files.documents.size(logoPath));
+  return {
+    t: translator(locale.language),
+    locale,
+    issuer: {
+      name: company.businessName || company.tradeName,
+      details: pro ? company.companyInfo : '',
+      sealPath,
+      logoPath: showsLogo ? logoPath : null,
+    },
+  };
+}
