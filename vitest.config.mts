@@ -8,7 +8,9 @@ export default defineConfig({
   test: {
     include: ['{src,contract,server,dev,bench,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.phone.test.ts'],
-    setupFiles: ['test/support/seed.ts'],
+    setupFiles: ['test/support/setup.ts'],
+    // Loading the libraries again for every file would take a third of the time.
+    isolate: false,
     env: { TZ: 'Asia/Tokyo' },
     testTimeout: 120_000,
     hookTimeout: 120_000,

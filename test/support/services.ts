@@ -2,17 +2,17 @@ import { mkdtempSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
 import type { Services } from '@/services/services';
 import { closePrinter } from '../../dev/node/printer';
 import { createNodeServices, type NodeServices } from '../../dev/node/services';
 
 const folders: string[] = [];
 
-afterAll(async () => {
+export async function releaseTestServices() {
   await closePrinter();
-  await Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true, maxRetries: 5 })));
-});
+  const remove = (folder: string) => rm(folder, { recursive: true, force: true, maxRetries: 5 });
+  await Promise.all(folders.splice(0).map(remove));
+}
 
 /** An empty folder, removed when the test file ends. */
 export function testFolder(): string {
