@@ -25,4 +25,4 @@ export const RECORD_FOLDERS = ['SQLite', 'signatures', 'company'];
 /** In the cache: files on their way in or out, and pictures that are made again when needed. */
 export const PICKED_BACKUPS_FOLDER = 'restore';
 export const PASSING_FOLDERS = ['outbox', PICKED_BACKUPS_FOLDER];
-export const REBUILT_FOLDERS = ['thumbnails', 'copies'];
+export const REBUILT_FOLDERS = ['thumbnails', 'copies'] as const;

@@ -3,9 +3,6 @@ import type { CheckItem, CheckResult } from '@/types/findings';
 import type { Db } from './database';
 import { checks } from './schema';
 
-export const upsertCheck = (db: Db, check: CheckItem) =>
-  db.insert(checks).values(check).onConflictDoUpdate({ target: checks.id, set: check });
-
 export const updateCheckResults = (db: Db, ids: string[], result: CheckResult, now: number) =>
   db.update(checks).set({ result, updatedAt: now }).where(inArray(checks.id, ids));
 
@@ -24,5 +21,3 @@ export async function updateCheckOrder(db: Db, listed: CheckItem[], now: number)
     await db.update(checks).set({ order, updatedAt: now }).where(eq(checks.id, check.id));
   }
 }
-
-export const deleteCheckRow = (db: Db, id: string) => db.delete(checks).where(eq(checks.id, id));

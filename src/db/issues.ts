@@ -56,8 +56,3 @@ export async function selectCarriedIssues(db: Db, job: Job) {
 
 export const selectIssue = async (db: Db, id: string): Promise<Issue | null> =>
   (await db.select().from(issues).where(eq(issues.id, id)))[0] ?? null;
-
-export const upsertIssue = (db: Db, issue: Issue) =>
-  db.insert(issues).values(issue).onConflictDoUpdate({ target: issues.id, set: issue });
-
-export const deleteIssueRow = (db: Db, id: string) => db.delete(issues).where(eq(issues.id, id));

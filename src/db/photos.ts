@@ -1,7 +1,8 @@
-import { and, eq, inArray, max, or } from 'drizzle-orm';
+import { and, eq, inArray, max } from 'drizzle-orm';
 import type { Photo } from '@/types/photo';
 import type { Db } from './database';
-import { checks, deletions, issues, photos } from './schema';
+import { deleteRows } from './deletions';
+import { checks, issues, photos } from './schema';
 
 export const selectPhoto = async (db: Db, id: string): Promise<Photo | null> =>
   (await db.select().from(photos).where(eq(photos.id, id)))[0] ?? null;
@@ -22,22 +23,6 @@ export async function selectNextOrder(db: Db, jobId: string): Promise<number> {
     .where(eq(photos.jobId, jobId));
   return (row?.last ?? -1) + 1;
 }
-
-/** Whether the user deleted the photo or its job, which a missing row alone doesn't prove. */
-export async function selectDeletedOwners(db: Db, { id, jobId }: Pick<Photo, 'id' | 'jobId'>) {
-  const rows = await db
-    .select({ tableName: deletions.tableName })
-    .from(deletions)
-    .where(
-      or(
-        and(eq(deletions.tableName, 'photos'), eq(deletions.rowId, id)),
-        and(eq(deletions.tableName, 'jobs'), eq(deletions.rowId, jobId)),
-      ),
-    );
-  return rows.map(({ tableName }) => tableName);
-}
-
-export const insertPhoto = (db: Db, photo: Photo) => db.insert(photos).values(photo);
 
 export const updatePhotoRows = (db: Db, ids: string[], changes: Partial<Photo>, now: number) =>
   db
@@ -60,5 +45,7 @@ export async function deletePhotoRows(db: Db, ids: string[], now: number) {
   for (const table of [issues, checks]) {
     await db.update(table).set({ photoId: null, updatedAt: now }).where(inArray(table.photoId, ids));
   }
-  await db.delete(photos).where(inArray(photos.id, ids));
+  const deleted = await selectPhotosById(db, ids);
+  await deleteRows(db, 'photos', deleted, now);
+  return deleted;
 }

@@ -1,5 +1,5 @@
 import { desc, eq, inArray } from 'drizzle-orm';
-import type { Phrase, PhraseKind } from '@/types/job';
+import type { PhraseKind } from '@/types/job';
 import type { Db } from './database';
 import { phrases } from './schema';
 
@@ -11,13 +11,6 @@ export const selectPhrases = (db: Db, kind: PhraseKind) =>
     .where(eq(phrases.kind, kind))
     .orderBy(desc(phrases.saved), desc(phrases.updatedAt), phrases.text);
 
-export const upsertPhrase = (db: Db, phrase: Phrase) =>
-  db.insert(phrases).values(phrase).onConflictDoUpdate({ target: phrases.id, set: phrase });
-
-export const deletePhraseRows = (db: Db, rows: Phrase[]) =>
-  db.delete(phrases).where(
-    inArray(
-      phrases.id,
-      rows.map(({ id }) => id),
-    ),
-  );
+/** They only make way for newer ones, so no deletion is recorded. */
+export const dropRecentPhrases = (db: Db, ids: string[]) =>
+  db.delete(phrases).where(inArray(phrases.id, ids));

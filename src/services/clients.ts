@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { CLIENT_NAME_LIMIT } from '@/constants/business';
-import { deleteClientRow, selectClients, upsertClient } from '@/db/clients';
-import { recordDeletions } from '@/db/deletions';
+import { selectClients } from '@/db/clients';
+import { deleteRows } from '@/db/deletions';
+import { putRows } from '@/db/rows';
 import { LAYOUTS } from '@/report/layouts';
 import type { Client } from '@/types/business';
 import { ADDRESSEE_LIMIT } from '@/utils/addressee';
@@ -21,14 +22,10 @@ export const listClients = ({ database }: Services): Promise<Client[]> => databa
 
 export async function saveClient({ database, newId, now }: Services, input: ClientInput, id = newId()) {
   const client: Client = { ...validate(clientRules, input), id, updatedAt: now() };
-  await database.write((db) => upsertClient(db, client));
+  await database.write((db) => putRows(db, 'clients', [client]));
   return client;
 }
 
 /** Its jobs keep the addressee, layout and cover that were applied to them. */
-export async function deleteClient({ database, now }: Services, id: string) {
-  await database.write(async (db) => {
-    await deleteClientRow(db, id);
-    await recordDeletions(db, 'clients', [{ id }], now());
-  });
-}
+export const deleteClient = ({ database, now }: Services, id: string) =>
+  database.write((db) => deleteRows(db, 'clients', [{ id }], now()));

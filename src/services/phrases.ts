@@ -1,9 +1,11 @@
 import { countCharacters } from '@tsuzuri/contract';
 import { z } from 'zod';
 import { PHRASE_LIMIT, RECENT_PHRASES } from '@/constants/jobs';
-import { recordDeletions } from '@/db/deletions';
-import { deletePhraseRows, selectPhrases, upsertPhrase } from '@/db/phrases';
+import { deleteRows } from '@/db/deletions';
+import { dropRecentPhrases, selectPhrases } from '@/db/phrases';
+import { putRows } from '@/db/rows';
 import type { PhraseKind } from '@/types/job';
+import { idsOf } from '@/utils/lists';
 import { requiredText, validate } from '@/utils/validation';
 import { loadLocale } from './preferences';
 import type { Services } from './services';
@@ -38,10 +40,10 @@ const storePhrase = ({ database, newId, now }: Services, kind: PhraseKind, text:
     const stored = await selectPhrases(db, kind);
     const same = stored.find((phrase) => phrase.text === text);
     if (same?.saved) return;
-    await upsertPhrase(db, { id: same?.id ?? newId(), kind, text, saved, updatedAt: now() });
+    await putRows(db, 'phrases', [{ id: same?.id ?? newId(), kind, text, saved, updatedAt: now() }]);
     if (saved) return;
     const otherRecent = stored.filter((phrase) => !phrase.saved && phrase !== same);
-    await deletePhraseRows(db, otherRecent.slice(RECENT_PHRASES - 1));
+    await dropRecentPhrases(db, idsOf(otherRecent.slice(RECENT_PHRASES - 1)));
   });
 
 /** Offers the text again as a recent phrase, unless it is empty or too long to be one. */
@@ -65,6 +67,5 @@ export const savePhrase = async (services: Services, kind: PhraseKind, text: str
 export const forgetPhrase = ({ database, now }: Services, kind: PhraseKind, text: string) =>
   database.write(async (db) => {
     const rows = (await selectPhrases(db, kind)).filter((phrase) => phrase.text === text);
-    await deletePhraseRows(db, rows);
-    await recordDeletions(db, 'phrases', rows, now());
+    await deleteRows(db, 'phrases', rows, now());
   });

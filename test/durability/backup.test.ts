@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { pendingQueue } from '@/db/pendingWork';
+import { polishes } from '@/db/polishes';
 import { updateEntitlement } from '@/db/settings';
 import { currentBackup, notePartSaved } from '@/services/backup/backupProgress';
 import { makePhotoArchive } from '@/services/backup/photoArchive';
@@ -43,11 +43,11 @@ describe('a backup', () => {
     const phone = newPhone();
     await phone.database.write(async (db) => {
       await updateEntitlement(db, { proUnlocked: true, installId: 'the-install' }, 1);
-      await pendingQueue('receipt').put(db, 'the-receipt', { receipt: 'the-receipt' }, 1);
+      await polishes.put(db, 'job', { requestKey: 'the-request', draft: '', result: null }, 1);
     });
     const [file] = await backUp(phone);
     const text = Buffer.concat(Object.values(unzipSync(readFileSync(pathOf(file!.uri))))).toString();
-    expect(text).not.toMatch(/the-install|the-receipt|proUnlocked|aiCredits/);
+    expect(text).not.toMatch(/the-install|the-request|proUnlocked|aiCredits/);
   });
 
   test('reports progress, and leaves no file when cancelled', async () => {

@@ -1,5 +1,6 @@
 import type { ShownPhoto } from '@/report/jobContent';
 import { jobTitle, sectionLabel } from '@/report/jobLabels';
+import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
@@ -15,13 +16,13 @@ const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, 
 export const describeJob = (job: Job, locale: Locale) =>
   `${placeOf(job, locale)} · ${formatDate(job.createdAt, locale)}`;
 
-export function sectionOf(job: Job, photo: Photo, { language }: Locale): string {
-  const section = job.sections.find(({ key }) => key === photo.section);
+export function sectionName(job: Job, photo: Photo, { language }: Locale): string {
+  const section = sectionOf(job, photo);
   return section ? sectionLabel(section, language) : '';
 }
 
 export const describePhoto = (job: Job, photo: Photo, locale: Locale) =>
-  [describeJob(job, locale), photo.area, sectionOf(job, photo, locale)].filter(Boolean).join(' · ');
+  [describeJob(job, locale), photo.area, sectionName(job, photo, locale)].filter(Boolean).join(' · ');
 
 /** 2027-01/2027-01-07_山田様邸_3f9a1c. The ending tells two visits on one day apart. */
 export function jobFolderName(job: Job, locale: Locale): string {

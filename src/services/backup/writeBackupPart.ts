@@ -21,7 +21,7 @@ import {
   type Manifest,
   type StoredFile,
 } from './format';
-import { describePhoto, jobFolderName, photoFileName, sectionOf } from './names';
+import { describePhoto, jobFolderName, photoFileName, sectionName } from './names';
 import type { BackupPlan, JobSlice } from './planBackup';
 
 interface Packing {
@@ -80,7 +80,7 @@ async function packJob(packing: Packing, { jobId, firstId, endId }: JobSlice): P
   packing.unreadable.push(...unreadable.map((photo) => describePhoto(job, photo, locale)));
   const photoFiles = photos.map((photo) => {
     const number = record.photos.indexOf(photo) + 1;
-    const name = photoFileName({ number, area: photo.area, section: sectionOf(job, photo, locale) });
+    const name = photoFileName({ number, area: photo.area, section: sectionName(job, photo, locale) });
     return {
       path: photo.filePath,
       name: `${folder}/${name}`,

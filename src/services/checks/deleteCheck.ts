@@ -1,9 +1,5 @@
-import { deleteCheckRow } from '@/db/checks';
-import { recordDeletions } from '@/db/deletions';
+import { deleteRows } from '@/db/deletions';
 import type { Services } from '../services';
 
 export const deleteCheck = ({ database, now }: Services, id: string) =>
-  database.write(async (db) => {
-    await deleteCheckRow(db, id);
-    await recordDeletions(db, 'checks', [{ id }], now());
-  });
+  database.write((db) => deleteRows(db, 'checks', [{ id }], now()));

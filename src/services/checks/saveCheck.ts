@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { MAX_CHECK_CHARACTERS } from '@/constants/findings';
-import { updateCheckOrder, upsertCheck } from '@/db/checks';
+import { updateCheckOrder } from '@/db/checks';
 import { selectChecks } from '@/db/jobRecord';
+import { putRows } from '@/db/rows';
 import { groupChecks } from '@/report/checkGroups';
 import { CHECK_RESULTS, type CheckItem } from '@/types/findings';
 import { optionalText, requiredText, validate } from '@/utils/validation';
@@ -15,7 +16,7 @@ export const checkSchema = z.object({
   note: optionalText(MAX_CHECK_CHARACTERS.note),
   photoId: z.string().nullable(),
 });
-export type CheckFields = z.infer<typeof checkSchema>;
+type CheckFields = z.infer<typeof checkSchema>;
 
 export const BLANK_CHECK: CheckFields = {
   area: '',
@@ -40,7 +41,7 @@ export function saveCheck({ database, now, newId }: Services, draft: CheckDraft)
       order: saved?.order ?? checks.length,
       updatedAt: now(),
     };
-    await upsertCheck(db, check);
+    await putRows(db, 'checks', [check]);
     if (saved?.area === check.area) return check;
 
     const others = checks.filter((other) => other !== saved);

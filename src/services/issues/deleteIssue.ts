@@ -1,9 +1,5 @@
-import { recordDeletions } from '@/db/deletions';
-import { deleteIssueRow } from '@/db/issues';
+import { deleteRows } from '@/db/deletions';
 import type { Services } from '../services';
 
 export const deleteIssue = ({ database, now }: Services, id: string) =>
-  database.write(async (db) => {
-    await deleteIssueRow(db, id);
-    await recordDeletions(db, 'issues', [{ id }], now());
-  });
+  database.write((db) => deleteRows(db, 'issues', [{ id }], now()));

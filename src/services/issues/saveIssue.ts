@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ISSUE_CHARACTERS } from '@/constants/findings';
-import { selectIssue, upsertIssue } from '@/db/issues';
+import { selectIssue } from '@/db/issues';
+import { putRows } from '@/db/rows';
 import { ISSUE_STATUSES, PRIORITIES, type Issue } from '@/types/findings';
 import { requiredText, validate } from '@/utils/validation';
 import type { Services } from '../services';
@@ -11,7 +12,7 @@ export const issueSchema = z.object({
   status: z.enum(ISSUE_STATUSES),
   photoId: z.string().nullable(),
 });
-export type IssueFields = z.infer<typeof issueSchema>;
+type IssueFields = z.infer<typeof issueSchema>;
 
 export const BLANK_ISSUE: IssueFields = {
   description: '',
@@ -35,7 +36,7 @@ export function saveIssue({ database, now, newId }: Services, draft: IssueDraft)
       resolvedAt: fields.status === 'resolved' ? (saved?.resolvedAt ?? now()) : null,
       updatedAt: now(),
     };
-    await upsertIssue(db, issue);
+    await putRows(db, 'issues', [issue]);
     return issue;
   });
 }

@@ -1,4 +1,4 @@
-import { insertJob } from '@/db/jobs';
+import { putRows } from '@/db/rows';
 import { updatePreferences } from '@/db/settings';
 import type { Job } from '@/types/job';
 import type { Services } from '../services';
@@ -29,7 +29,7 @@ export async function storeNewJob(
   const now = services.now();
   const job: Job = { ...BLANK_JOB, id: services.newId(), createdAt: now, ...fields, updatedAt: now };
   await services.database.write(async (db) => {
-    await insertJob(db, toJobRow(job));
+    await putRows(db, 'jobs', [toJobRow(job)]);
     await addBlankChecks(services, db, job.id, checks);
     await updatePreferences(db, { lastTemplateId: job.templateId }, now);
   });

@@ -1,4 +1,4 @@
-import { selectJobClient } from '@/db/jobs';
+import { selectClient } from '@/db/clients';
 import type { Client } from '@/types/business';
 import type { Job } from '@/types/job';
 import { validate } from '@/utils/validation';
@@ -35,6 +35,6 @@ export async function loadClientDefaults(
   templates: { id: string }[],
 ): Promise<JobChanges> {
   if (!clientId) return { coverEnabled: null };
-  const client = await services.database.read((db) => selectJobClient(db, clientId));
+  const client = await services.database.read((db) => selectClient(db, clientId));
   return client && (await hasPro(services)) ? clientDefaults(client, templates) : {};
 }

@@ -1,8 +1,9 @@
 import type { Db } from '@/db/database';
 import { selectPhotos } from '@/db/jobRecord';
-import { setPhotosSection } from '@/db/jobs';
+import { updatePhotoRows } from '@/db/photos';
 import type { Job, Section } from '@/types/job';
 import { AppError } from '@/utils/errors';
+import { idsOf } from '@/utils/lists';
 
 /** Where a section's photos belong: in itself, else the same phase, else the same position, else the first. */
 function successorOf(section: Section, from: Section[], to: Section[]): Section {
@@ -22,7 +23,7 @@ export async function resortPhotos(db: Db, job: Job, sections: Section[], now: n
   for (const section of job.sections) {
     const { key } = successorOf(section, job.sections, sections);
     if (key === section.key) continue;
-    const photoIds = photos.filter((photo) => photo.section === section.key).map(({ id }) => id);
-    await setPhotosSection(db, photoIds, key, now);
+    const moving = photos.filter((photo) => photo.section === section.key);
+    await updatePhotoRows(db, idsOf(moving), { section: key }, now);
   }
 }

@@ -1,11 +1,12 @@
 import { findBuiltInTemplate } from '@/constants/templates';
 import type { Db } from '@/db/database';
-import { recordDeletions } from '@/db/deletions';
+import { deleteRows } from '@/db/deletions';
 import { selectChecks } from '@/db/jobRecord';
-import { deleteJobChecks, insertJobChecks } from '@/db/jobs';
+import { putRows } from '@/db/rows';
 import type { CheckItem } from '@/types/findings';
 import type { OwnTemplate } from '@/types/job';
 import { LANGUAGES } from '@/types/preferences';
+import { BLANK_CHECK } from '../checks/saveCheck';
 import type { Services } from '../services';
 import { translateTemplate, type Template } from '../templates/listTemplates';
 
@@ -32,9 +33,11 @@ export const addBlankChecks = (
   names: CheckName[],
   firstOrder = 0,
 ) =>
-  insertJobChecks(
+  putRows(
     db,
+    'checks',
     names.map(({ area, label }, index) => ({
+      ...BLANK_CHECK,
       id: newId(),
       jobId,
       area,
@@ -55,11 +58,7 @@ export async function swapTemplateChecks(
   const brought = from ? checksInAnyLanguage(from) : [];
   const unused = checks.filter((check) => isBlank(check) && isAmong(brought, check));
   const kept = checks.filter((check) => !unused.includes(check));
-  await deleteJobChecks(
-    db,
-    unused.map(({ id }) => id),
-  );
-  await recordDeletions(db, 'checks', unused, services.now());
+  await deleteRows(db, 'checks', unused, services.now());
   const missing = to.checks.filter((check) => !isAmong(kept, check));
   await addBlankChecks(services, db, jobId, missing, (kept.at(-1)?.order ?? -1) + 1);
 }

@@ -1,5 +1,5 @@
 import { selectJob } from '@/db/jobRecord';
-import { replaceJob } from '@/db/jobs';
+import { putRows } from '@/db/rows';
 import { updatePreferences } from '@/db/settings';
 import { noteTextChange } from '@/db/signatures';
 import { jobText } from '@/report/jobLabels';
@@ -37,7 +37,7 @@ export async function updateJob(services: Services, jobId: string, changes: JobC
     }
     if (job.sections !== before.sections) await resortPhotos(db, before, job.sections, now);
     if (jobText(job) !== jobText(before)) await noteTextChange(db, jobId, now);
-    await replaceJob(db, toJobRow(job));
+    await putRows(db, 'jobs', [toJobRow(job)]);
     return job;
   });
 }

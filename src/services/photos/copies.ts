@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { IMAGES_AT_ONCE, MARKED_MASTER_QUALITY } from '@/constants/photos';
+import { REBUILT_FOLDERS } from '@/constants/storage';
 import { marksSvg } from '@/report/marks';
 import type { Photo, Rotation } from '@/types/photo';
 import { digestOf } from '@/utils/digest';
@@ -7,8 +8,6 @@ import { AppError, isDiskFull } from '@/utils/errors';
 import { perApp } from '../perApp';
 import type { ImageFile } from '../ports/images';
 import type { Services } from '../services';
-
-const FOLDERS = ['thumbnails', 'copies'] as const;
 
 interface CopySpec {
   longEdge: number;
@@ -86,7 +85,7 @@ async function markedUri(services: Services, photo: Photo): Promise<string> {
 /** The cache path of a JPEG of the photo with its marks. It is made again if the system has removed it. */
 export async function cachedCopy(
   services: Services,
-  folder: (typeof FOLDERS)[number],
+  folder: (typeof REBUILT_FOLDERS)[number],
   photo: Photo,
   { longEdge, quality, rotation }: CopySpec,
 ): Promise<string> {
@@ -102,6 +101,6 @@ export async function cachedCopy(
 
 export async function removeCopies({ files }: Services, photoIds: string[]) {
   for (const id of photoIds) {
-    for (const folder of FOLDERS) await files.cache.remove(`${folder}/${id}`);
+    for (const folder of REBUILT_FOLDERS) await files.cache.remove(`${folder}/${id}`);
   }
 }

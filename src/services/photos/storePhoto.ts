@@ -1,14 +1,9 @@
 import { STORED_PHOTO } from '@/constants/photos';
 import type { Db } from '@/db/database';
+import { selectDeletedAmong } from '@/db/deletions';
 import { selectJob } from '@/db/jobRecord';
-import {
-  insertPhoto,
-  selectAftersOf,
-  selectDeletedOwners,
-  selectNextOrder,
-  selectPhoto,
-  unpairFrom,
-} from '@/db/photos';
+import { selectAftersOf, selectNextOrder, selectPhoto, unpairFrom } from '@/db/photos';
+import { putRows } from '@/db/rows';
 import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
@@ -22,12 +17,11 @@ export type Arrival = PhotoDetails & { id: string; receivedAt: number };
 export const storedPath = (id: string) => `photos/${id}.jpg`;
 
 /** Null on the word of a recorded deletion only: a job that is merely missing may come back in a restore. */
-async function findJobFor(db: Db, arrival: Arrival): Promise<Job | null> {
-  const deleted = await selectDeletedOwners(db, arrival);
-  if (deleted.includes('photos')) return null;
-  const job = await selectJob(db, arrival.jobId);
-  if (!job && !deleted.includes('jobs')) throw new AppError('common.errors.jobGone');
-  return job;
+async function findJobFor(db: Db, { id, jobId }: Arrival): Promise<Job | null> {
+  if ((await selectDeletedAmong(db, 'photos', [id])).has(id)) return null;
+  const job = await selectJob(db, jobId);
+  if (job || (await selectDeletedAmong(db, 'jobs', [jobId])).has(jobId)) return job;
+  throw new AppError('common.errors.jobGone');
 }
 
 /** Null if the before is gone, or if its after was shot again while this one was held back. */
@@ -78,7 +72,7 @@ async function storeRow(db: Db, arrival: Arrival, file: StoredFile, now: number)
     excluded: arrival.excluded ?? false,
     updatedAt: now,
   };
-  await insertPhoto(db, photo);
+  await putRows(db, 'photos', [photo]);
   return photo;
 }
 

@@ -1,6 +1,7 @@
 import type { Db } from '@/db/database';
-import type { DeletableTable } from '@/db/deletions';
-import { selectDeletedAmong } from '@/db/restore';
+import { selectDeletedAmong } from '@/db/deletions';
+import type { DeletableTable } from '@/db/rows';
+import { idsOf } from '@/utils/lists';
 
 interface Row {
   id: string;
@@ -29,8 +30,6 @@ export async function compareRows<Saved extends Row>(
     deleted: absent.filter(({ id }) => deletedIds.has(id)),
   } satisfies Comparison<Saved>;
 }
-
-export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export const rowsToTake = <Saved>(
   { missing, newer, deleted }: Comparison<Saved>,

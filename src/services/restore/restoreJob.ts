@@ -1,13 +1,15 @@
 import type { Db } from '@/db/database';
-import { recordDeletions } from '@/db/deletions';
-import { forgetDeletions, putRows } from '@/db/restore';
+import { forgetDeletions } from '@/db/deletions';
+import { putRows } from '@/db/rows';
+import { deleteSignatureRow } from '@/db/signatures';
 import type { Photo } from '@/types/photo';
+import { idsOf } from '@/utils/lists';
 import type { JobFile } from '../backup/format';
 import { toJobRow } from '../jobs/jobRow';
 import { resortPhotos } from '../jobs/resortPhotos';
 import { findUnreadablePhotos } from '../photos/unreadablePhotos';
 import { compareJob, type JobComparison } from './compareJob';
-import { idsOf, rowsToTake } from './mergeRows';
+import { rowsToTake } from './mergeRows';
 import { placeFiles, type Restoring } from './placeFiles';
 
 const pathsOf = (photos: Photo[]) => photos.map(({ filePath }) => filePath);
@@ -74,18 +76,13 @@ export async function restoreJob(restoring: Restoring, db: Db, saved: JobFile) {
 
   if (takenJob) await putRows(db, 'jobs', [toJobRow(takenJob)]);
   await putPhotosAndFindings(db, saved, compared, bringBackDeleted);
+  if (held?.signature?.imagePath !== signaturePath) await deleteSignatureRow(db, job.id, services.now());
   await putRows(db, 'signatures', signatures);
   if (bringBackDeleted) {
     for (const table of ['jobs', 'photos', 'checks', 'issues', 'signatures'] as const) {
       await forgetDeletions(db, table, idsOf(compared[table].deleted));
     }
   }
-  if (!held) return;
-
   // The two sides may have had different templates, and every photo needs one of the sections that won.
-  await resortPhotos(db, takenJob ? held.job : saved.job, job.sections, services.now());
-  const filePath = held.signature?.imagePath;
-  if (filePath && filePath !== signaturePath) {
-    await recordDeletions(db, 'signatures', [{ id: job.id, filePath }], services.now());
-  }
+  if (held) await resortPhotos(db, takenJob ? held.job : saved.job, job.sections, services.now());
 }

@@ -1,11 +1,14 @@
 import { selectSettingsRows } from '@/db/backup';
 import type { Db } from '@/db/database';
-import { addDeletions, forgetDeletions, hasAnyJob, putRows, selectDeletedAmong } from '@/db/restore';
+import { addDeletions, forgetDeletions, selectDeletedAmong } from '@/db/deletions';
+import { hasAnyJob } from '@/db/jobs';
+import { putRows } from '@/db/rows';
 import { updateCompany, updatePreferences } from '@/db/settings';
 import type { Company } from '@/types/business';
+import { idsOf } from '@/utils/lists';
 import type { SettingsFile } from '../backup/format';
 import { queueRevokes } from '../links/revoke';
-import { compareRows, idsOf, rowsToTake } from './mergeRows';
+import { compareRows, rowsToTake } from './mergeRows';
 import { placeFiles, type Restoring } from './placeFiles';
 
 type HeldSettings = Awaited<ReturnType<typeof selectSettingsRows>>;

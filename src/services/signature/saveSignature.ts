@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { MAX_SIGNER_CHARACTERS } from '@/constants/findings';
-import { upsertSignature } from '@/db/signatures';
+import { replaceSignature } from '@/db/signatures';
 import { signedDigest, textDigest } from '@/report/signatureState';
 import type { Signature } from '@/types/findings';
 import { AppError } from '@/utils/errors';
 import { requiredText, validate } from '@/utils/validation';
 import { loadJobRecord } from '../jobRecord';
 import { whenShotsStored } from '../photos/inbox';
+import { tryRemovingDeletedFiles } from '../removeDeletedFiles';
 import type { Services } from '../services';
 
 export const signerSchema = z.object({
@@ -40,7 +41,7 @@ export async function saveSignature(services: Services, input: SignatureInput): 
     updatedAt: now(),
   };
   await files.documents.write(signature.imagePath, input.png);
-  await database.write((db) => upsertSignature(db, signature));
-  if (record.signature) await files.documents.remove(record.signature.imagePath);
+  await database.write((db) => replaceSignature(db, signature));
+  await tryRemovingDeletedFiles(services);
   return signature;
 }

@@ -11,6 +11,7 @@ import { loadJobRecord } from '../jobRecord';
 import { createJob } from '../jobs/createJob';
 import { updateJob } from '../jobs/updateJob';
 import { importPhoto } from '../photos/importPhoto';
+import { recover } from '../startUp';
 import { loadSigning } from './loadSigning';
 import { removeSignature } from './removeSignature';
 import { saveSignature } from './saveSignature';
@@ -52,6 +53,16 @@ test('signing again replaces the old signature and vouches for the job as it is 
   await removeSignature(services, jobId);
   expect(await loadSigning(services, jobId)).toBeNull();
   expect(await storedFiles()).toEqual([]);
+});
+
+test('a new signature stands though the old one’s file won’t go, and start-up removes that', async () => {
+  const { services, sign, storedFiles } = await setUp();
+  await sign();
+  vi.spyOn(services.files.documents, 'remove').mockRejectedValueOnce(new Error('busy'));
+  const second = await sign('山田');
+
+  await recover(services);
+  expect(await storedFiles()).toEqual([second.imagePath]);
 });
 
 test('a full disk leaves the earlier signature standing', async () => {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { TEMPLATE_NAME_LIMIT } from '@/constants/jobs';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
-import { recordDeletions } from '@/db/deletions';
-import { deleteTemplateRow, selectOwnTemplates, upsertOwnTemplate } from '@/db/templates';
+import { deleteRows } from '@/db/deletions';
+import { putRows } from '@/db/rows';
+import { selectOwnTemplates } from '@/db/templates';
 import type { MessageKey } from '@/locales';
 import type { OwnTemplate } from '@/types/job';
 import { foldText } from '@/utils/foldText';
@@ -36,12 +37,9 @@ export async function saveAsTemplate(services: Services, jobId: string, typedNam
     checks: checks.map(({ area, label }) => ({ area, label })),
     updatedAt: services.now(),
   };
-  await services.database.write((db) => upsertOwnTemplate(db, template));
+  await services.database.write((db) => putRows(db, 'templates', [template]));
   return template;
 }
 
 export const deleteOwnTemplate = ({ database, now }: Services, id: string) =>
-  database.write(async (db) => {
-    await deleteTemplateRow(db, id);
-    await recordDeletions(db, 'templates', [{ id }], now());
-  });
+  database.write((db) => deleteRows(db, 'templates', [{ id }], now()));
