@@ -3,6 +3,7 @@ import { Loaded } from '@/components/common/Loaded';
 import { Screen } from '@/components/common/Screen';
 import { CachesCard } from '@/components/storage/CachesCard';
 import { FreeSpaceCard } from '@/components/storage/FreeSpaceCard';
+import { HeldShots } from '@/components/storage/HeldShots';
 import { UsageCard } from '@/components/storage/UsageCard';
 import { useMeasured } from '@/hooks/useMeasured';
 import { useT } from '@/hooks/useT';
@@ -13,6 +14,7 @@ export default function StorageScreen() {
   const usage = useMeasured('storageUsage', [], measureUsage);
   return (
     <Screen title={t('storage.title')}>
+      <HeldShots />
       <FreeSpaceCard />
       <Loaded query={usage} skeleton={<CardSkeleton count={2} />}>
         {(measured) => (

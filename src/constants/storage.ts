@@ -7,6 +7,9 @@ export const MOST_FILES_PER_PART = 20_000;
 /** An entry is read whole, so none may claim more than this. */
 export const LARGEST_ENTRY_BYTES = 64_000_000;
 
+/** Rescued photos go into jobs of a size that a job's screen and report can bear. */
+export const RESCUED_PHOTOS_PER_JOB = 200;
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const BACKUP_REMINDER_AFTER_MS = 30 * DAY_MS;
 /** A backup in several parts can be carried on for this long. */
@@ -19,7 +22,8 @@ export const RESERVED_BYTES = 50_000_000;
 export const BYTES_PER_PHOTO = 1_000_000;
 
 /** In the documents folder. */
-export const PHOTO_FOLDERS = ['photos', 'inbox'];
+export const INBOX_FOLDER = 'inbox';
+export const PHOTO_FOLDERS = ['photos', INBOX_FOLDER];
 export const RECORD_FOLDERS = ['SQLite', 'signatures', 'company'];
 
 /** In the cache: files on their way in or out, and pictures that are made again when needed. */

@@ -1,7 +1,7 @@
 import { useEffect, useState, type RefObject } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { capturePhoto } from '@/services/photos/capturePhoto';
-import { finishInbox } from '@/services/photos/inbox';
+import { whenShotsStored } from '@/services/photos/inbox';
 import type { PhotoDetails } from '@/services/photos/storePhoto';
 import type { ViewfinderHandle } from '@/services/ports/views';
 import { AppError, isDiskFull } from '@/utils/errors';
@@ -23,7 +23,7 @@ export function useShutter(viewfinder: RefObject<ViewfinderHandle | null>) {
   const position = useShotPosition();
   const [underWay, setUnderWay] = useState(0);
   // Photos that a full disk held back get another try.
-  useEffect(() => void finishInbox(services).catch(showError), [services, showError]);
+  useEffect(() => void whenShotsStored(services).catch(showError), [services, showError]);
 
   async function shoot(details: PhotoDetails): Promise<boolean> {
     if (!viewfinder.current) return false;

@@ -84,6 +84,13 @@ export const SHOTS: Record<string, Record<string, Shot>> = {
     'job-gone': { path: '/job/gone' },
     'no-such-screen': { path: '/nowhere' },
   },
+  // The camera gives a file that is no picture, and the first line shoots it.
+  held: {
+    camera: { path: ':inspection/camera', press: ['camera.shutter'] },
+    job: { path: ':inspection' },
+    ...only('storage', 'backup'),
+    shots: { path: ':inspection', press: ['storage.held.review'] },
+  },
   offline: {
     ...under(offline, only('jobs', 'job', 'link', 'store', 'settings')),
     polish: { path: ':signed/polish', switches: offline, press: ['polish.start'] },

@@ -11,7 +11,7 @@ import { safeFileName } from '@/utils/fileName';
 /** Keeps a whole path within the 260 characters that Windows Explorer unpacks. */
 const NAME_BYTES = 80;
 
-const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, locale);
+export const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, locale);
 
 export const describeJob = (job: Job, locale: Locale) =>
   `${placeOf(job, locale)} · ${formatDate(job.createdAt, locale)}`;

@@ -7,7 +7,8 @@ import { updateJob } from '../jobs/updateJob';
 import type { Services } from '../services';
 import { capturePhoto } from './capturePhoto';
 import { deletePhotos } from './deletePhotos';
-import { finishInbox, whenShotsStored } from './inbox';
+import { heldShotsOf } from './heldShots';
+import { afterInbox, whenShotsStored } from './inbox';
 
 const DISK_FULL = new Error('ENOSPC: no space left on device');
 
@@ -47,7 +48,8 @@ test('a stop after the shutter loses nothing: start-up stores the shots, once, w
   });
 
   const restarted = testServices({ folder: services.folder });
-  expect(await Promise.all([finishInbox(restarted), finishInbox(restarted)])).toEqual([0, 0]);
+  await Promise.all([whenShotsStored(restarted), whenShotsStored(restarted)]);
+  expect(heldShotsOf(restarted).list()).toEqual([]);
   expect(await photos()).toMatchObject([
     { id: before.id, section: 'before', ...details },
     { id: after.id, section: 'after', beforePhotoId: before.id, area: '浴室' },
@@ -60,7 +62,7 @@ test('a shot’s thumbnail and print copy are made in the background', async () 
   await (
     await capturePhoto(services, { ...place, uri: picture() })
   ).stored;
-  await finishInbox(services);
+  await afterInbox(services, async () => {});
 
   expect(await services.files.cache.list('thumbnails')).toHaveLength(1);
   expect(await services.files.cache.list('copies')).toHaveLength(1);
@@ -87,13 +89,14 @@ test('a shot that a full disk holds back is stored once there is room', async ()
   const { services, place, picture, photos } = await photoJob();
   const resize = vi.spyOn(services.images, 'resize').mockRejectedValue(DISK_FULL);
   await expect((await capturePhoto(services, { ...place, uri: picture() })).stored).rejects.toThrow();
-  expect(await finishInbox(services)).toBe(1);
+  await whenShotsStored(services);
+  expect(heldShotsOf(services).list()).toHaveLength(1);
   expect(await photos()).toEqual([]);
 
   resize.mockRestore();
   await whenShotsStored(services);
   expect(await photos()).toHaveLength(1);
-  expect(await finishInbox(services)).toBe(0);
+  expect(heldShotsOf(services).list()).toEqual([]);
 });
 
 test('an after that was held back doesn’t take the place of its retake', async () => {
@@ -113,7 +116,7 @@ test('an after that was held back doesn’t take the place of its retake', async
   await expect(shoot(1)).rejects.toThrow();
   await shoot(2);
 
-  await finishInbox(services);
+  await whenShotsStored(services);
   expect((await photos()).slice(1)).toMatchObject([
     { takenAt: 2, beforePhotoId: before.id },
     { takenAt: 1, beforePhotoId: null },
@@ -127,7 +130,7 @@ test('a deleted photo doesn’t come back from an inbox that couldn’t be clear
   await stored;
   await deletePhotos(services, [id]);
 
-  await finishInbox(services);
+  await whenShotsStored(services);
   expect([await photos(), await storedFiles()]).toEqual([[], []]);
 });
 
@@ -148,16 +151,18 @@ test('a waiting shot is kept when its job is merely missing from the database', 
   const { id } = await capturePhoto(services, { ...place, uri: picture() });
   await services.database.write((db) => db.delete(jobs));
 
-  expect(await finishInbox(testServices({ folder: services.folder }))).toBe(1);
+  const restarted = testServices({ folder: services.folder });
+  await whenShotsStored(restarted);
+  expect(heldShotsOf(restarted).list()).toMatchObject([{ id, error: { key: 'storage.held.noJob' } }]);
   expect(await storedFiles()).toContain(`inbox/${id}.jpg`);
 });
 
-test('a waiting shot still lands in the job when its template has changed', async () => {
+test.each(['before', 'after'])('a waiting %s keeps its phase when the template changes', async (section) => {
   const { services, job, place, picture } = await photoJob();
   const release = holdResizer(services);
-  const { stored } = await capturePhoto(services, { ...place, uri: picture() });
+  const { stored } = await capturePhoto(services, { ...place, section, uri: picture() });
   await updateJob(services, job.id, { templateId: 'repair' });
   release();
 
-  expect(await stored).toMatchObject({ section: 'before-repair' });
+  expect(await stored).toMatchObject({ section: `${section}-repair` });
 });

@@ -11,7 +11,7 @@ type Shot = PhotoDetails & { uri: string | Promise<string> };
 
 interface Capture {
   id: string;
-  /** Null if the job was deleted meanwhile. If it rejects, the picture waits in the inbox for another try. */
+  /** Null if the job was deleted meanwhile. If it rejects, the picture is held in the inbox for another try. */
   stored: Promise<Photo | null>;
 }
 
@@ -27,7 +27,7 @@ export function capturePhoto(services: Services, { uri, ...details }: Shot): Pro
     const [picture] = await exposure;
     if (picture.status === 'rejected') throw picture.reason;
     const arrival = await receive(services, { ...details, takenAt, uri: picture.value });
-    const stored = whileStoring(services, deliver(services, arrival));
+    const stored = whileStoring(services, deliver(services, arrival, 'hold'));
     stored.then(
       (photo) => photo && warmCopies(services, photo),
       () => undefined,

@@ -1,14 +1,16 @@
 import { renameSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { isDiskFull } from '@/utils/errors';
 import { photoJob } from '../../../test/support/photoJobs';
 import { rotationOf } from '../../../test/support/photos';
 import { readPixels } from '../../../test/support/pixels';
 import { testFolder, testServices } from '../../../test/support/services';
 import { parseExifTime } from './captureTime';
+import { heldShotsOf } from './heldShots';
 import { importPicked } from './importPicked';
+import { whenShotsStored } from './inbox';
 import { loadJobPhotos } from './jobPhotos';
 import { recipientImage } from './recipientImage';
 import { thumbnailPath } from './thumbnail';
@@ -46,6 +48,21 @@ test('a photo is still there after the app’s folder has moved', async () => {
   const reopened = testServices({ folder });
   expect(await loadJobPhotos(reopened, job.id)).toEqual([photo]);
   expect(await findUnreadablePhotos(reopened, [photo])).toEqual([]);
+});
+
+test('an import that fails while the inbox is being retried still leaves nothing', async () => {
+  const { services, add, photos, storedFiles } = await photoJob();
+  const readNote = vi.spyOn(services.files.documents, 'readText');
+  let retry;
+  vi.spyOn(services.images, 'resize').mockImplementationOnce(async () => {
+    retry = whenShotsStored(services);
+    await vi.waitFor(() => expect(readNote).toHaveResolved(), { interval: 5, timeout: 30_000 });
+    throw new Error('out of memory');
+  });
+
+  await expect(add()).rejects.toThrow('notAPicture');
+  await retry;
+  expect([await photos(), await storedFiles(), heldShotsOf(services).list()]).toEqual([[], [], []]);
 });
 
 describe('capture time', () => {

@@ -1,15 +1,11 @@
 import type { Photo } from '@/types/photo';
 import type { TaskOptions } from '@/types/task';
-import { isAppError, isDiskFull } from '@/utils/errors';
 import type { PickedFile } from '../ports/system';
 import type { Services } from '../services';
 import { importPhoto } from './importPhoto';
 import { whileStoring } from './inbox';
+import { isBadPicture } from './storePhoto';
 import { warmCopies } from './warmCopies';
-
-const isBadFile = (error: unknown) =>
-  !isDiskFull(error) &&
-  (isAppError(error, 'photos.errors.notAPicture') || isAppError(error, 'photos.errors.emptyFile'));
 
 async function importEach(
   services: Services,
@@ -24,7 +20,7 @@ async function importEach(
     try {
       imported.push(await importPhoto(services, { ...place, uri }));
     } catch (error) {
-      if (!isBadFile(error)) throw error;
+      if (!isBadPicture(error)) throw error;
       refusedNames.push(name);
     }
   }

@@ -1,13 +1,13 @@
 import { STORED_PHOTO } from '@/constants/photos';
+import { BUILT_IN_TEMPLATES } from '@/constants/templates';
 import type { Db } from '@/db/database';
 import { selectDeletedAmong } from '@/db/deletions';
 import { selectJob } from '@/db/jobRecord';
 import { selectAftersOf, selectNextOrder, selectPhoto, unpairFrom } from '@/db/photos';
 import { putRows } from '@/db/rows';
-import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
-import { AppError } from '@/utils/errors';
+import { AppError, isAppError, isDiskFull } from '@/utils/errors';
 import type { Services } from '../services';
 
 type StoredFile = Pick<Photo, 'filePath' | 'width' | 'height' | 'byteSize'>;
@@ -16,12 +16,26 @@ export type Arrival = PhotoDetails & { id: string; receivedAt: number };
 
 export const storedPath = (id: string) => `photos/${id}.jpg`;
 
+/** The fault is in this one file, so others may still be stored. */
+export const isBadPicture = (error: unknown) =>
+  !isDiskFull(error) &&
+  (isAppError(error, 'photos.errors.notAPicture') || isAppError(error, 'photos.errors.emptyFile'));
+
 /** Null on the word of a recorded deletion only: a job that is merely missing may come back in a restore. */
 async function findJobFor(db: Db, { id, jobId }: Arrival): Promise<Job | null> {
   if ((await selectDeletedAmong(db, 'photos', [id])).has(id)) return null;
   const job = await selectJob(db, jobId);
   if (job || (await selectDeletedAmong(db, 'jobs', [jobId])).has(jobId)) return job;
-  throw new AppError('common.errors.jobGone');
+  throw new AppError('storage.held.noJob');
+}
+
+/** The job may have changed its template while the picture waited, and an after must not land among the befores. */
+function findSectionFor({ sections }: Job, { section }: Arrival): string {
+  const isWanted = ({ key }: { key: string }) => key === section;
+  const former = BUILT_IN_TEMPLATES.flatMap((template) => template.sections).find(isWanted);
+  const found =
+    sections.find(isWanted) ?? sections.find(({ phase }) => phase === former?.phase) ?? sections[0];
+  return found?.key ?? section;
 }
 
 /** Null if the before is gone, or if its after was shot again while this one was held back. */
@@ -50,15 +64,13 @@ async function storeFile({ files, images }: Services, id: string, sourcePath: st
 async function storeRow(db: Db, arrival: Arrival, file: StoredFile, now: number): Promise<Photo | null> {
   const job = await findJobFor(db, arrival);
   if (!job) return null;
-  // The job may have changed while the picture waited.
-  const section = sectionOf(job, arrival);
   const before = await findBeforeFor(db, arrival);
   if (before) await unpairFrom(db, [before.id], now);
 
   const photo: Photo = {
     id: arrival.id,
     jobId: job.id,
-    section: section?.key ?? arrival.section,
+    section: findSectionFor(job, arrival),
     ...file,
     rotation: arrival.rotation ?? 0,
     caption: arrival.caption ?? '',

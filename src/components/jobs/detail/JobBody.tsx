@@ -3,6 +3,7 @@ import { JobChecks } from '@/components/checks/JobChecks';
 import { JobIssues } from '@/components/issues/JobIssues';
 import { JobPhotoList } from '@/components/photos/JobPhotoList';
 import { JobSignature } from '@/components/signature/JobSignature';
+import { HeldShots } from '@/components/storage/HeldShots';
 import { space } from '@/constants/theme';
 import { JobInfo } from './JobInfo';
 import { JobNotes } from './JobNotes';
@@ -12,7 +13,12 @@ export function JobBody({ jobId }: { jobId: string }) {
   return (
     <JobPhotoList
       jobId={jobId}
-      header={<JobInfo jobId={jobId} />}
+      header={
+        <>
+          <HeldShots jobId={jobId} />
+          <JobInfo jobId={jobId} />
+        </>
+      }
       footer={
         <View style={styles.blocks}>
           <JobChecks jobId={jobId} />
