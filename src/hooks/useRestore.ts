@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { sendPendingRevokes } from '@/services/links/revoke';
 import type { PickedFile } from '@/services/ports/system';
-import { inspectBackup, type Inspection } from '@/services/restore/inspectBackup';
 import { discardPickedBackups, pickBackups } from '@/services/restore/pickBackups';
-import { restoreBackup } from '@/services/restore/restoreBackup';
+import { planRestore, type RestorePlan } from '@/services/restore/planRestore';
 import { useAction } from './useAction';
 import { useBackupPlan } from './useBackup';
 import { useTask } from './useTask';
@@ -11,15 +10,15 @@ import { useTask } from './useTask';
 /** Choose, check, confirm, restore. Nothing on the phone changes before the last step. */
 export function useRestore() {
   const backupPlan = useBackupPlan();
-  const [inspection, setInspection] = useState<Inspection>();
+  const [inspection, setInspection] = useState<RestorePlan>();
   const [outcome, setOutcome] = useState<'done' | 'stopped'>();
 
   const picking = useAction(pickBackups);
   const discarding = useAction(discardPickedBackups);
   const revoking = useAction(sendPendingRevokes);
-  const checking = useTask((services, task, files: PickedFile[]) => inspectBackup(services, files, task));
-  const restoring = useTask(async (services, task, checked: Inspection, bringBackDeleted: boolean) => {
-    await restoreBackup(services, checked, { ...task, bringBackDeleted });
+  const checking = useTask((services, task, files: PickedFile[]) => planRestore(services, files, task));
+  const restoring = useTask(async (_services, task, checked: RestorePlan, bringBackDeleted: boolean) => {
+    await checked.run({ ...task, bringBackDeleted });
     return true;
   });
 

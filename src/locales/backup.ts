@@ -82,6 +82,14 @@ export const backup = {
       en: 'It stopped partway. Restore again to carry on from there.',
     },
   },
+  rescue: {
+    title: { ja: 'データを開けなかったときの退避データ', en: 'Files saved when your data wouldn’t open' },
+    hint: {
+      ja: '戻せるのは写真だけです。新しい案件に入り、撮影日時・説明・目隠しは付きません。バックアップもある場合は、先にそちらを復元してください。',
+      en: 'Only the photos come back, into new jobs, without their times, captions or masks. If you also have a backup, restore that first.',
+    },
+    jobName: { ja: '退避データの写真', en: 'Rescued photos' },
+  },
   refused: {
     foreign: {
       ja: '「{{file}}」は現場つづりのバックアップではありません。',

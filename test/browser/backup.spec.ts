@@ -61,18 +61,57 @@ test('backup and restore', async ({ page, app }) => {
   expect(await sharedPdfText(page, app, jobId)).toBe(text);
 });
 
-test('a database that won’t open is explained, and the photos can still be saved', async ({ page, app }) => {
+test('a database that won’t open is explained, and its photos can be saved and restored', async ({
+  page,
+  app,
+}) => {
   await app.open();
   await app.loadJobs(WORK);
   await app.open('/', { failing: 'opening' });
   await expect(page.getByText('Your data can’t be opened')).toBeVisible();
   await press(page, 'Save my files');
-  const names = Object.keys(unzipSync((await app.takeShared()).bytes));
+  const rescue = await app.takeShared();
+  const names = Object.keys(unzipSync(rescue.bytes));
   expect(names.filter((name) => name.startsWith('photos/'))).toHaveLength(2);
 
   await app.set({ failing: 'nothing' });
   await press(page, 'Try again');
   await expect(page.getByText('髙﨑様邸')).toBeVisible();
+
+  await app.reinstall();
+  await expect(page.getByText('No jobs yet')).toBeVisible();
+  await app.navigate('/backup');
+  await chooseBackup(page, 'Choose a backup', rescue);
+  await expect(page.getByText('Adds or updates 2 photos')).toBeVisible();
+  await press(page, 'Restore');
+  await expect(page.getByText('Backup restored.')).toBeVisible();
+  await app.navigate('/storage');
+  await expect(page.getByText('Photos (2)')).toBeVisible();
+});
+
+test('a shot that can’t be read is shown on its job and in Storage until it is deleted', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  const { jobIds } = await app.loadJobs({ jobs: [{}] });
+  await app.aimCamera(Buffer.from('no picture'));
+  await app.navigate(`/job/${jobIds[0]}/camera`);
+  await press(page, 'Shutter');
+  await expect(page.getByText('That photo couldn’t be read.')).toBeVisible();
+
+  await app.open(`/job/${jobIds[0]}`);
+  await press(page, 'See photos on hold');
+  await press(page, 'Save the file');
+  expect((await app.takeShared()).bytes.toString()).toBe('no picture');
+  await press(page, 'Close');
+
+  await app.navigate('/storage');
+  await expect(page.getByText('Photos (0)')).toBeVisible();
+  await press(page, 'See photos on hold');
+  await press(page, 'Delete');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('1 photo couldn’t be added.')).toHaveCount(0);
 });
 
 test('the camera warns of a nearly full phone, and Storage clears the caches', async ({ page, app }) => {

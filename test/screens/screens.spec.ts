@@ -5,6 +5,7 @@ import type { Switches } from '../../dev/browser/switches';
 import { sampleJobs } from '../../dev/scenes/sampleJobs';
 import { expect, test } from '../support/app';
 import type { AppDriver } from '../support/AppDriver';
+import { chooseBackup } from '../support/chooseBackup';
 import { accessFaults, rawTexts, smallTargets, spilledTexts } from './inspect';
 import { enlargeText, hiddenHeight, settle, watchWork } from './pose';
 import { SHOTS } from './shots';
@@ -81,6 +82,7 @@ for (const language of LANGUAGES) {
         // It reads nothing, so no other screen's data is in memory when a switch is set.
         await app.open('/about');
         const withIds = state === 'empty' ? String : await loadSamples(app, state !== 'free');
+        if (state === 'held') await app.aimCamera(Buffer.from('no picture'));
         for (const [screen, shot] of Object.entries(shots)) {
           await test.step(screen, async () => {
             await app.open('/about', UNTROUBLED);
@@ -109,6 +111,13 @@ for (const language of LANGUAGES) {
       await app.open('/', { failing: 'opening' });
       await page.getByRole('button').first().waitFor();
       await photograph(page, `${language}/database-trouble`);
+      await press(page, language, 'storage.trouble.save');
+      const rescue = await app.takeShared();
+      await photograph(page, `${language}/database-trouble-saved`);
+      await app.open('/backup', { failing: 'nothing', skipFirstRun: true });
+      await chooseBackup(page, translator(language)('backup.restore.choose'), rescue);
+      await page.getByRole('dialog').waitFor();
+      await photograph(page, `${language}/restore-rescued`);
     });
 
     test('shared report', async ({ app, page }) => {

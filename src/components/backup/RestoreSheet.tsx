@@ -9,12 +9,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import type { Translate } from '@/locales';
 import { describeJob } from '@/services/backup/names';
-import type { Inspection, Tally } from '@/services/restore/inspectBackup';
+import type { Tally } from '@/services/restore/inspectBackup';
+import type { RestorePlan } from '@/services/restore/planRestore';
 import { formatDateTime } from '@/utils/dates';
 import { NameList } from './NameList';
 
 interface RestoreSheetProps {
-  inspection: Inspection;
+  inspection: RestorePlan;
   progress: { busy: boolean; fraction: number; error: string | null; cancel(): void };
   stopped: boolean;
   onRestore(bringBackDeleted: boolean): unknown;
@@ -54,9 +55,14 @@ export function RestoreSheet({ inspection, progress, stopped, onRestore, onClose
     >
       <ListRow
         icon="archive-outline"
-        title={t('backup.restore.madeAt', { date: formatDateTime(createdAt, locale) })}
+        title={
+          createdAt === null
+            ? t('backup.rescue.title')
+            : t('backup.restore.madeAt', { date: formatDateTime(createdAt, locale) })
+        }
         detail={adds ? t('backup.restore.adds', { items: adds }) : t('backup.restore.addsNothing')}
       />
+      {createdAt === null && <Notice tone="amber" message={t('backup.rescue.hint')} />}
       {otherParts.length > 0 && (
         <Notice
           icon="layers"

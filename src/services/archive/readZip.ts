@@ -25,7 +25,8 @@ interface ZipEntry {
 }
 
 export interface ZipArchive {
-  names: string[];
+  byteSize: number;
+  entries: Pick<ZipEntry, 'name' | 'size'>[];
   read(name: string): Promise<Uint8Array>;
 }
 
@@ -123,7 +124,8 @@ async function readEntry(file: FileReader, entry: ZipEntry) {
 export async function readZip(file: FileReader): Promise<ZipArchive> {
   const entries = await readDirectory(file);
   return {
-    names: [...entries.keys()],
+    byteSize: file.size,
+    entries: [...entries.values()],
     async read(name) {
       const entry = entries.get(name.normalize());
       if (!entry) throw new ArchiveError('altered', name);

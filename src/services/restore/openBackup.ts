@@ -1,8 +1,7 @@
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 import { digestOf } from '@/utils/digest';
-import { AppError } from '@/utils/errors';
-import { ArchiveError, readZip, type ZipArchive } from '../archive/readZip';
+import { ArchiveError, type ZipArchive } from '../archive/readZip';
 import {
   BACKUP_VERSION,
   jobFileSchema,
@@ -18,6 +17,7 @@ import {
 } from '../backup/format';
 import type { PickedFile } from '../ports/system';
 import type { Services } from '../services';
+import { withArchive } from './withArchive';
 
 /** One part of a backup. All that it returns has been held against its digest. */
 export interface Backup {
@@ -37,7 +37,8 @@ function parseJson<Value>(schema: z.ZodType<Value>, bytes: Uint8Array, refusal: 
 }
 
 /** A computer that unpacks a backup and packs it again puts it all in one folder. */
-function findRoot({ names }: ZipArchive): string {
+function findRoot({ entries }: ZipArchive): string {
+  const names = entries.map(({ name }) => name);
   const root = names.includes(MANIFEST_NAME) ? '' : `${names[0]?.split('/')[0]}/`;
   if (!names.includes(root + MANIFEST_NAME)) throw new ArchiveError('foreign');
   return root;
@@ -64,7 +65,7 @@ function checkPaths(files: StoredFile[], pathsByFolder: Record<string, (string |
   if (extra) throw new ArchiveError('unsafePath', extra.path);
 }
 
-async function openBackup({ sha256 }: Services, zip: ZipArchive, byteSize: number): Promise<Backup> {
+async function openBackup({ sha256 }: Services, zip: ZipArchive): Promise<Backup> {
   const root = findRoot(zip);
   const manifest = parseManifest(await zip.read(root + MANIFEST_NAME));
 
@@ -79,7 +80,7 @@ async function openBackup({ sha256 }: Services, zip: ZipArchive, byteSize: numbe
 
   return {
     manifest,
-    byteSize,
+    byteSize: zip.byteSize,
     readFile,
     async readSettings() {
       const settings = await readJson(settingsFileSchema, manifest.settings);
@@ -97,19 +98,8 @@ async function openBackup({ sha256 }: Services, zip: ZipArchive, byteSize: numbe
   };
 }
 
-/** Keeps a picked file open during the work, and refuses a bad one by its name. */
-export async function withBackup<Result>(
+export const withBackup = <Result>(
   services: Services,
   picked: PickedFile,
   work: (backup: Backup) => Promise<Result> | Result,
-): Promise<Result> {
-  const file = await services.files.openReader(picked.uri);
-  try {
-    return await work(await openBackup(services, await readZip(file), file.size));
-  } catch (error) {
-    if (!(error instanceof ArchiveError)) throw error;
-    throw new AppError(`backup.refused.${error.fault}`, { file: picked.name, entry: error.entry });
-  } finally {
-    await file.close();
-  }
-}
+) => withArchive(services, picked, async (zip) => work(await openBackup(services, zip)));

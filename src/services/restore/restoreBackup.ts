@@ -9,7 +9,7 @@ import type { Restoring } from './placeFiles';
 import { restoreJob } from './restoreJob';
 import { restoreSettings } from './restoreSettings';
 
-interface RestoreOptions extends TaskOptions {
+export interface RestoreOptions extends TaskOptions {
   bringBackDeleted: boolean;
 }
 

@@ -3,8 +3,7 @@ import { notePartSaved } from '@/services/backup/backupProgress';
 import { planBackup } from '@/services/backup/planBackup';
 import { writeBackupPart } from '@/services/backup/writeBackupPart';
 import type { PickedFile } from '@/services/ports/system';
-import { inspectBackup } from '@/services/restore/inspectBackup';
-import { restoreBackup } from '@/services/restore/restoreBackup';
+import { planRestore } from '@/services/restore/planRestore';
 import type { Services } from '@/services/services';
 import type { NodeServices } from '../../../dev/node/services';
 
@@ -22,5 +21,5 @@ export async function backUp(services: NodeServices, partBytes?: number): Promis
 }
 
 export async function restore(services: Services, files: PickedFile[], bringBackDeleted = false) {
-  await restoreBackup(services, await inspectBackup(services, files), { bringBackDeleted });
+  await (await planRestore(services, files)).run({ bringBackDeleted });
 }
