@@ -6,7 +6,7 @@ import type { Photo } from '@/types/photo';
 import type { Locale } from '@/types/preferences';
 import { formatDateTime, formatIsoDate } from '@/utils/dates';
 import { safeFileName } from '@/utils/fileName';
-import { jobText, jobTitle, sectionLabel } from './jobLabels';
+import { jobText, jobTitle, sectionLabel, undatedTitle } from './jobLabels';
 import { arrangePhotos, type NumberedPhoto } from './photoRows';
 import { signatureState, type SignatureState } from './signatureState';
 
@@ -37,6 +37,8 @@ export interface ShownSection {
 export interface JobContent {
   job: Job;
   title: string;
+  /** The title where the date stands beside it, so that an unedited one doesn't repeat it. */
+  heading: string;
   text: string;
   sections: ShownSection[];
   /** The same photos by number. */
@@ -80,6 +82,7 @@ export function jobContent(record: JobRecord, locale: Locale, lost: LostFiles): 
   return {
     job,
     title: jobTitle(job, locale),
+    heading: undatedTitle(job, locale.language),
     text: jobText(job),
     sections,
     photos: sections.flatMap(({ areas }) => areas.flatMap(({ rows }) => rows.flat())),

@@ -9,7 +9,8 @@ import { framePages, type Chapter } from './page/frame';
 import { paginate } from './page/paginate';
 
 export const jobChapter = (context: DocumentContext, content: JobContent, layout: Layout): Chapter => ({
-  title: content.title,
+  // With the property, so that a page that comes loose can be filed again.
+  title: `${content.title}　${content.job.propertyName}`,
   pages: paginate(layouts[layout].blocks(context, content)),
 });
 
@@ -19,12 +20,13 @@ export function jobDocument(
   options: Pick<DocumentOptions, 'layout' | 'cover'>,
   summary: SummaryEntry[],
 ): Page[] {
-  const { job, title } = content;
+  const { job, heading: title } = content;
   const fields = siteFields(context, content);
   const front = options.cover ? cover(context, { addressee: job.addressee, title, fields }) : [];
+  const chapter = jobChapter(context, content, options.layout);
   return framePages([
     { title: null, pages: paginate(front) },
-    jobChapter(context, content, options.layout),
-    { title, pages: paginate(issueSummary(context, summary, fields)) },
+    chapter,
+    { title: chapter.title, pages: paginate(issueSummary(context, summary, fields)) },
   ]);
 }

@@ -22,6 +22,8 @@ export interface TextStyle {
   weight: FontWeight;
   color: string;
   align?: 'center' | 'right';
+  /** For names, which read badly when broken wherever Japanese prose may be. */
+  breaksAtSpaces?: boolean;
 }
 
 /** One line, already broken to fit. */

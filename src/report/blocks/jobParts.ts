@@ -16,7 +16,7 @@ export const siteFields = ({ t, locale }: DocumentContext, { job }: JobContent):
 
 export const formFields = (context: DocumentContext, content: JobContent): Field[] => [
   [context.t('documents.fields.addressee'), content.job.addressee],
-  [context.t('documents.fields.title'), content.title],
+  [context.t('documents.fields.title'), content.heading],
   ...siteFields(context, content),
 ];
 

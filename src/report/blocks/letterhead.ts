@@ -14,7 +14,7 @@ import {
   type Block,
 } from '../page/block';
 import { textWidth } from '../text/font';
-import { styles } from '../text/styles';
+import { asName, styles } from '../text/styles';
 import { underlined } from './headings';
 import { filledIn, type Field } from './table';
 
@@ -29,7 +29,7 @@ const SLIM_LABEL_WIDTH = 17;
 function nameBlock(name: string, width: number): Block {
   const sizes = NAME_SIZES.map((size) => ({ ...styles.name, size }));
   const fitting = sizes.find((style) => textWidth(name, style) <= width);
-  return textBlock(name, width, fitting ?? styles.heading);
+  return textBlock(name, width, fitting ?? asName(styles.heading));
 }
 
 /** The issuer's name with the seal behind its end, and the company's details below. */
@@ -103,7 +103,7 @@ export function slimHeader(context: DocumentContext, name: string, fields: Field
   const lines = filledIn(fields).map(([label, value]) =>
     beside(
       textBlock(label, SLIM_LABEL_WIDTH, labelStyle),
-      indented(SLIM_LABEL_WIDTH, textBlock(value, width - SLIM_LABEL_WIDTH, styles.caption)),
+      indented(SLIM_LABEL_WIDTH, textBlock(value, width - SLIM_LABEL_WIDTH, asName(styles.caption))),
     ),
   );
   const left = stack(textBlock(name, width, styles.slimTitle), spaced(1, stack(...lines)));

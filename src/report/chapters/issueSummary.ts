@@ -6,7 +6,7 @@ import { table, type Column, type Field } from '../blocks/table';
 import { byUrgency } from '../issueOrder';
 import type { DocumentContext } from '../jobContent';
 import { stack, textBlock, type Block } from '../page/block';
-import { centred, styles } from '../text/styles';
+import { asName, centred, styles } from '../text/styles';
 
 const THUMBNAIL_SLOT = { width: 32, height: 24 };
 
@@ -46,7 +46,7 @@ export function issueSummary(
       width: hasPhotos ? 76 : 76 + photoColumn.width,
       cell: (row, width) =>
         stack(
-          textBlock(placeOf(row), width, styles.note),
+          textBlock(placeOf(row), width, asName(styles.note)),
           textBlock(row.issue.description, width, styles.cell),
         ),
     },

@@ -4,7 +4,7 @@ import { slimHeader } from '../blocks/letterhead';
 import { table, type Column, type Field } from '../blocks/table';
 import type { DocumentContext, JobContent } from '../jobContent';
 import type { Block } from '../page/block';
-import { centred, styles } from '../text/styles';
+import { asName, centred, styles } from '../text/styles';
 
 interface IndexEntry {
   content: JobContent;
@@ -24,15 +24,15 @@ export function monthlyIndex(context: DocumentContext, entries: IndexEntry[], fi
     },
     {
       label: t('documents.fields.property'),
-      width: 50,
-      style: styles.caption,
+      width: 65,
+      style: asName(styles.caption),
       cell: ({ content }) => content.job.propertyName,
     },
     {
       label: t('documents.fields.title'),
-      width: 63,
-      style: styles.caption,
-      cell: ({ content }) => content.title,
+      width: 48,
+      style: asName(styles.caption),
+      cell: ({ content }) => content.heading,
     },
     {
       label: t('documents.fields.openIssues'),

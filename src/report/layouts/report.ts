@@ -11,7 +11,7 @@ import { prose } from '../blocks/prose';
 import { fieldRows } from '../blocks/table';
 import type { DocumentContext, JobContent } from '../jobContent';
 import { endingWith, spaced, textBlock, type Block } from '../page/block';
-import { centred, flushRight, styles } from '../text/styles';
+import { asName, centred, flushRight, styles } from '../text/styles';
 import type { LayoutDefinition } from './define';
 
 const LABEL_WIDTH = 28;
@@ -21,12 +21,12 @@ function blocks(context: DocumentContext, content: JobContent): Block[] {
   const { job } = content;
   const body = [
     textBlock(formatLongDate(job.createdAt, locale), BODY.width, flushRight(styles.body)),
-    spaced(2, underlined(textBlock(content.title, BODY.width, styles.title), 1.5)),
+    spaced(2, underlined(textBlock(content.heading, BODY.width, styles.title), 1.5)),
     spaced(4, parties(context, job.addressee)),
     spaced(3, textBlock(t('documents.opening'), BODY.width, styles.body)),
     spaced(2, textBlock(t('documents.begin'), BODY.width, centred(styles.body))),
-    ...fieldRows(siteFields(context, content), LABEL_WIDTH, BODY.width, styles.body).map((row, index) =>
-      spaced(index === 0 ? 2 : 0, row),
+    ...fieldRows(siteFields(context, content), LABEL_WIDTH, BODY.width, asName(styles.body)).map(
+      (row, index) => spaced(index === 0 ? 2 : 0, row),
     ),
     ...headed(t('documents.headings.text'), prose(content.text)),
     ...photoSections(context, content.sections),

@@ -49,3 +49,11 @@ test('a footer is shortened to one line', () => {
 test('the font has what tradespeople type', () => {
   expect([...'髙﨑𠮷㈱①㎡φΩμⅡ○△×－℃ﾔ〒'].filter((character) => !sliceOf(character))).toEqual([]);
 });
+
+test.each([
+  ['さくら不動産管理 城南支店 御中', ['さくら不動産管理', '城南支店 御中']],
+  ['さくら不動産 管理課 御中', ['さくら不動産', '管理課 御中']],
+  ['㈱ さくら不動産コミュニティ', ['㈱ さくら不動産コ', 'ミュニティ']],
+])('the name %s breaks at a space, unless that leaves a stub', (name, lines) => {
+  expect(breakLines(name, textWidth('あ'.repeat(10), styles.large), styles.large)).toEqual(lines);
+});

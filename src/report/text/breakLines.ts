@@ -12,11 +12,22 @@ const NEVER_FIRST = new Set(
 );
 const NEVER_LAST = new Set('（［｛「『【〔〈《‘“｢([{¥￥$〒');
 const IN_WORD = /^[!-~\u00a0-\u052f’０-９]/;
+const LONGEST_HONORIFIC = 2;
 /** Absorbs rounding, so that text fits a box that was measured from it. */
 const TOLERANCE = 0.001;
 
 const mayBreak = (before: string, after: string) =>
   !NEVER_LAST.has(before) && !NEVER_FIRST.has(after) && !(IN_WORD.test(before) && IN_WORD.test(after));
+
+/** A break after a space in the line's second half. If there is a choice, 御中 or 様 isn't left alone. */
+function spaceBreak(characters: string[], start: number, overflow: number): number | undefined {
+  const ends = [];
+  for (let end = overflow; end > (start + overflow) / 2; end -= 1) {
+    const [before = '', after = ''] = characters.slice(end - 1, end + 1);
+    if (SPACES.includes(before) && mayBreak(before, after)) ends.push(end);
+  }
+  return ends.find((end) => characters.length - end > LONGEST_HONORIFIC) ?? ends[0];
+}
 
 /** Where the line that begins at `start` ends. A word longer than the line is cut where it overflows. */
 function lineEnd(characters: string[], start: number, width: number, style: TextStyle): number {
@@ -26,6 +37,8 @@ function lineEnd(characters: string[], start: number, width: number, style: Text
     const hadRoom = used <= width;
     used += textWidth(at(index), style);
     if (used <= width || SPACES.includes(at(index)) || (hadRoom && STOPS.includes(at(index)))) continue;
+    const atSpace = style.breaksAtSpaces && spaceBreak(characters, start, index);
+    if (atSpace) return atSpace;
     for (let end = index; end > start; end -= 1) if (mayBreak(at(end - 1), at(end))) return end;
     return Math.max(index, start + 1);
   }

@@ -83,6 +83,21 @@ describe('layouts', () => {
     expect(after!.x).toBeGreaterThan(before!.x);
   });
 
+  test('single photos of different areas share a row, each under its own name', async () => {
+    const photos = ['Bath', 'Hall'].map((area) => ({ filePath: '160x120', area }));
+    const [page] = (await planOf({ jobs: [{ photos }] })).pages;
+    expect(new Set(photosOn(page!).map(({ y }) => y)).size).toBe(1);
+    expect(linesOn(page!)).toEqual(expect.arrayContaining(['No. 1　Bath', 'No. 2　Hall']));
+  });
+
+  test('the heading doesn’t repeat the date, and the footer has the whole title and the property', async () => {
+    const [page] = (await planOf({ jobs: [{ propertyName: 'Aoba Court', createdAt: '2027-01-07' }] })).pages;
+    expect(linesOn(page!).filter((line) => line.startsWith('Before/after'))).toEqual([
+      'Before/after report',
+      'Before/after report 7 Jan 2027　Aoba Court',
+    ]);
+  });
+
   test('the inspection table repeats its head row', async () => {
     const checks = Array.from({ length: 40 }, (_, index) => ({ label: `Item ${index}` }));
     const { pages } = await planOf({ pro: true, jobs: [{ layout: 'inspection', checks }] });
