@@ -51,9 +51,13 @@ test('the index finds what measuring every point on the globe finds', async () =
   );
 });
 
-test("reads the ministry's block files: quoted, in another order and under other names", async () => {
+test.each([
+  '"大字・町丁目名","街区符号・地番"',
+  '"大字・丁目名","街区符号・地番"',
+  '"大字_丁目名","街区符号_地番"',
+])("reads the ministry's block files: quoted, in another order and under %s", async (names) => {
   await load(
-    '"都道府県名","市区町村名","大字・町丁目名","街区符号・地番","経度（代表点）","緯度（代表点）"\r\n' +
+    `"都道府県名","市区町村名",${names},"経度（代表点）","緯度（代表点）"\r\n` +
       '"東京都","青葉区","本町一丁目","8","139.7","35.6"\r\n',
   );
   expect(await addressAt(35.6, 139.7)).toBe('東京都青葉区本町一丁目8');

@@ -12,7 +12,12 @@ const NO_TOWN = /^[（(]大字なし[）)]$/;
 
 type Row = (column: string) => string;
 
-const columnName = (heading: string) => heading.normalize('NFKC').replace(/[・\s]|\(代表点\)/g, '');
+/** The ministry's editions write 大字町丁目名, 大字・町丁目名, 大字・丁目名 and 大字_丁目名. */
+const columnName = (heading: string) =>
+  heading
+    .normalize('NFKC')
+    .replace(/[・_\s]|\(代表点\)/g, '')
+    .replace('大字丁目', '大字町丁目');
 
 function readCells(
   path: string,
