@@ -14,6 +14,7 @@ import { rateLimitHook } from './http/rateLimit';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { addAuthentication } from './installs/authenticate';
 import { installRoutes } from './installs/routes';
+import { iconRoutes } from './page/icon';
 import { recipientRoutes } from './page/routes';
 import type { PaidParts } from './paid/parts';
 import { polishRoutes } from './polish/routes';
@@ -74,5 +75,6 @@ export async function createServer({ settings, paid, now = () => new Date() }: S
   void app.register(creditRoutes, { ...context, ...paid });
   void app.register(polishRoutes, { ...context, ...paid });
   void app.register(privacyRoutes, context);
+  void app.register(iconRoutes);
   return { app, context };
 }

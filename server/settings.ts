@@ -27,6 +27,7 @@ export const settingsSchema = databaseSettingsSchema
       .transform((url) => url.replace(/\/+$/, '')),
     OPERATOR_NAME: z.string(),
     OPERATOR_CONTACT: z.string(),
+    POLISH_PROVIDER: z.string().optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: countBetween(0, 65535).default(8787),
     TRUSTED_PROXIES: z

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { plainImage, sampleShare } from '../../dev/server/sampleShare';
-import { listeningServer, type ListeningServer } from '../test/listening';
+import { listeningServer, serverForThisTest, type ListeningServer } from '../test/listening';
 import { html } from './html';
 
 let server: ListeningServer;
@@ -78,7 +78,7 @@ test('a thumbnail is small, and links to the photo as it was sent', async () => 
 
 test('nothing runs, is fetched from elsewhere, is indexed or is cached', async () => {
   const { url } = await publish();
-  expect(await textAt(url)).not.toMatch(/<script|https?:|"\/\//);
+  expect((await textAt(url)).replace(`${server.url}/icon.png`, '')).not.toMatch(/<script|https?:|"\/\//);
   for (const part of ['', '/report.pdf', '/files/photo-1.jpg']) {
     expect(Object.fromEntries((await fetch(url + part)).headers)).toMatchObject({
       'content-security-policy': expect.stringContaining("default-src 'none'"),
@@ -87,6 +87,19 @@ test('nothing runs, is fetched from elsewhere, is indexed or is cached', async (
       'x-robots-tag': expect.stringContaining('noindex'),
       'cache-control': 'private, no-store',
     });
+  }
+});
+
+test('a chat app’s preview of a link has our words and icon, and nothing of the report', async () => {
+  const tags = (await textAt((await publish()).url)).matchAll(/property="og:(\w+)" content="(.*?)"/g);
+  expect(Object.fromEntries([...tags].map((tag) => tag.slice(1)))).toEqual({
+    title: '作業報告書',
+    description: 'リンクを開いてご覧ください。',
+    image: `${server.url}/icon.png`,
+  });
+  for (const path of ['/icon.png', '/favicon.ico']) {
+    const icon = await (await fetch(server.url + path)).arrayBuffer();
+    expect(await sharp(icon).metadata()).toMatchObject({ format: 'png', width: 256 });
   }
 });
 
@@ -112,4 +125,9 @@ test("the privacy page names the operator, in the reader's language", async () =
   expect(await textAt(`${privacy}?lang=en`, { 'accept-language': 'ja' })).toMatch(
     /Privacy policy[^]*privacy@example.com/,
   );
+});
+
+test('the privacy page names the company that runs the model', async () => {
+  const { url } = await serverForThisTest({ POLISH_PROVIDER: 'A&B AI' });
+  expect(await textAt(`${url}/privacy?lang=en`)).toContain('model run by A&amp;B AI');
 });

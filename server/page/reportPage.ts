@@ -33,7 +33,7 @@ function savePdf({ token, report, files, expiresAt }: OpenShare) {
   );
   return html`<div class="save">
     <a class="button" href="${token}/${SHARE_PDF_NAME}">${words.savePdf}</a>
-    <p class="quiet">${megabytes} MB · ${words.openUntil(expiry)}</p>
+    <p class="quiet"><span>${megabytes} MB</span> <span>${words.openUntil(expiry)}</span></p>
   </div>`;
 }
 
@@ -49,6 +49,7 @@ function header(share: OpenShare) {
   </header>`;
 }
 
+/** A result begins with ○, △ or ×, by which the style sheet colours it. */
 function checkList({ report: { checks, language } }: OpenShare) {
   if (checks.length === 0) return null;
   const items = checks.map(
@@ -58,7 +59,7 @@ function checkList({ report: { checks, language } }: OpenShare) {
           <p>${area && html`<b>${area}</b>`} ${label}</p>
           ${[reading, note].map((detail) => detail && html`<p class="quiet written">${detail}</p>`)}
         </div>
-        ${result && html`<span class="tag">${result}</span>`}
+        ${result && html`<span class="tag" data-result="${result}">${result}</span>`}
       </li>`,
   );
   return card(
@@ -83,13 +84,7 @@ function confirmation({ token, report: { signature, signatureNote, language } }:
 export function reportPage(share: OpenShare): Page {
   const { language, title, text } = share.report;
   const words = WORDS[language];
-  const body = html`<main>
-      ${header(share)} ${text && card(words.text, html`<p class="written">${text}</p>`)}
-      ${photoSections(share)} ${checkList(share)} ${confirmation(share)}
-    </main>
-    <footer>
-      <p>${words.madeWith}</p>
-      <a href="../privacy?lang=${language}">${words.privacy}</a>
-    </footer>`;
-  return { language, title, body };
+  const body = html`${header(share)} ${text && card(words.text, html`<p class="written">${text}</p>`)}
+  ${photoSections(share)} ${checkList(share)} ${confirmation(share)}`;
+  return { language, title, previewTitle: words.report, body };
 }

@@ -21,10 +21,15 @@ const publicRoute = <Params>(summary: string, params: Params) => ({
 
 /** What a recipient's browser asks for, under `/s`. Every failure is a page that a person can read. */
 export const recipientRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
-  app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), noticePage(404)));
+  const { settings } = context;
+  app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), settings, noticePage(404)));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { statusCode } = refusalFor(error, request);
-    return sendPage(reply.code(statusCode).removeHeader('content-disposition'), noticePage(statusCode));
+    return sendPage(
+      reply.code(statusCode).removeHeader('content-disposition'),
+      settings,
+      noticePage(statusCode),
+    );
   });
 
   async function openShare(token: string) {
@@ -47,7 +52,7 @@ export const recipientRoutes: FastifyPluginAsyncZod<ServerContext> = async (app,
   }
 
   app.get('/:token', publicRoute('The report as a web page', link), async ({ params }, reply) =>
-    sendPage(reply, reportPage(await openShare(params.token))),
+    sendPage(reply, settings, reportPage(await openShare(params.token))),
   );
 
   app.get(

@@ -4,7 +4,8 @@ export type Language = SharedReport['language'];
 
 const en = {
   appName: 'Genba Tsuzuri',
-  madeWith: 'Made with Genba Tsuzuri',
+  report: 'Work report',
+  openLink: 'Open the link to read it.',
   privacy: 'Privacy policy',
   property: 'Property',
   address: 'Address',
@@ -23,7 +24,8 @@ const en = {
 
 const ja: typeof en = {
   appName: '現場つづり',
-  madeWith: '現場つづりで作成',
+  report: '作業報告書',
+  openLink: 'リンクを開いてご覧ください。',
   privacy: 'プライバシーポリシー',
   property: '物件名',
   address: '所在地',
