@@ -8,6 +8,7 @@ import { HttpError, refusalFor } from '../http/errors';
 import { looksLikeSecret } from '../secrets';
 import { findOpenFile, findOpenShare } from '../shares/queries';
 import { shareGone } from '../shares/refusals';
+import type { ShareFile } from '../shares/schema';
 import { thumbnailKey } from '../shares/storageKeys';
 import { sendPage } from './frame';
 import { noticePage } from './noticePage';
@@ -19,9 +20,14 @@ const publicRoute = <Params>(summary: string, params: Params) => ({
   schema: { summary, params, security: [] },
 });
 
+function stored(file?: ShareFile | null) {
+  if (!file?.storageKey) throw new HttpError(404, 'not_found', 'The report has no such file.');
+  return { ...file, storageKey: file.storageKey };
+}
+
 /** What a recipient's browser asks for, under `/s`. Every failure is a page that a person can read. */
 export const recipientRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
-  const { settings } = context;
+  const { settings, files } = context;
   app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), settings, noticePage(404)));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { statusCode } = refusalFor(error, request);
@@ -41,13 +47,11 @@ export const recipientRoutes: FastifyPluginAsyncZod<ServerContext> = async (app,
   async function openFile(token: string, name: string) {
     const found = await findOpenFile(context, token, name);
     if (!found) throw shareGone();
-    if (!found.file?.storageKey) throw new HttpError(404, 'not_found', 'The report has no such file.');
-    return { key: found.file.storageKey, size: found.file.size };
+    return stored(found.file);
   }
 
-  async function sendFile(reply: FastifyReply, token: string, name: string) {
-    const { key, size } = await openFile(token, name);
-    const content = await context.files.getStream(key);
+  async function sendFile(reply: FastifyReply, { name, size, storageKey }: ReturnType<typeof stored>) {
+    const content = await files.getStream(storageKey);
     return reply.type(mediaTypeOf(name)).header('content-length', size).send(content);
   }
 
@@ -59,22 +63,27 @@ export const recipientRoutes: FastifyPluginAsyncZod<ServerContext> = async (app,
     `/:token/${SHARE_PDF_NAME}`,
     publicRoute('The report as a PDF', link),
     async ({ params }, reply) => {
-      const { report } = await openShare(params.token);
-      const disposition = contentDisposition(report.pdfFileName.toWellFormed(), { fallback: SHARE_PDF_NAME });
-      return sendFile(reply.header('content-disposition', disposition), params.token, SHARE_PDF_NAME);
+      const share = await openShare(params.token);
+      const disposition = contentDisposition(share.report.pdfFileName.toWellFormed(), {
+        fallback: SHARE_PDF_NAME,
+      });
+      return sendFile(
+        reply.header('content-disposition', disposition),
+        stored(share.files.get(SHARE_PDF_NAME)),
+      );
     },
   );
 
-  app.get('/:token/files/:name', publicRoute('An image at full size', image), ({ params }, reply) =>
-    sendFile(reply, params.token, params.name),
+  app.get('/:token/files/:name', publicRoute('An image at full size', image), async ({ params }, reply) =>
+    sendFile(reply, await openFile(params.token, params.name)),
   );
 
   app.get(
     '/:token/thumbnails/:name',
     publicRoute('An image’s thumbnail', image),
     async ({ params }, reply) => {
-      const { key } = await openFile(params.token, params.name);
-      const content = await context.files.getStream(thumbnailKey(key));
+      const { storageKey } = await openFile(params.token, params.name);
+      const content = await files.getStream(thumbnailKey(storageKey));
       return reply.type('image/jpeg').send(content);
     },
   );

@@ -17,15 +17,7 @@ export async function findOpenShare({ db, now }: ServerContext, token: string) {
     .from(shares)
     .where(opensWith(token, now()));
   if (!share?.report) return null;
-  const files = await db
-    .select({
-      name: shareFiles.name,
-      size: shareFiles.size,
-      width: shareFiles.width,
-      height: shareFiles.height,
-    })
-    .from(shareFiles)
-    .where(eq(shareFiles.shareId, share.id));
+  const files = await db.select().from(shareFiles).where(eq(shareFiles.shareId, share.id));
   return {
     token,
     report: share.report,

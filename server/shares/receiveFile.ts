@@ -6,11 +6,10 @@ import { HttpError } from '../http/errors';
 import { inspectFile } from './inspectFile';
 import { fileNamed, isLive } from './queries';
 import { longerThanListed, notYourShare, shareGone } from './refusals';
-import { shareFiles, shares } from './schema';
+import { shareFiles, shares, type ShareFile } from './schema';
 import { spool } from './spool';
 import { newStorageKey, shareFolder, thumbnailKey } from './storageKeys';
 
-type ShareFile = typeof shareFiles.$inferSelect;
 type Stored = Awaited<ReturnType<typeof storeFile>>;
 
 interface Upload {

@@ -52,6 +52,8 @@ export const shareFiles = pgTable(
   (table) => [primaryKey({ columns: [table.shareId, table.name] })],
 );
 
+export type ShareFile = typeof shareFiles.$inferSelect;
+
 /** One row, with the sum over every share that is not closed. */
 export const storageUse = pgTable('storage_use', {
   id: integer().primaryKey(),
