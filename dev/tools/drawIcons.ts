@@ -31,12 +31,13 @@ const pictures = [
   { name: 'adaptive-icon', pixels: 1024, art: scaled(0.72) },
   { name: 'splash', pixels: 1024, art: tile },
   { name: 'mark', pixels: 256, art: tile },
+  { name: 'icon', pixels: 256, art: tile, folder: 'server/assets' },
   { name: 'favicon', pixels: 64, art: ground(200) + scaled(1.2) },
 ];
 
-for (const { name, pixels, art, opaque } of pictures) {
+for (const { name, pixels, art, opaque, folder = 'assets/images' } of pictures) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${art}</svg>`;
   const image = sharp(Buffer.from(svg)).resize(pixels);
   // The App Store refuses an icon that has an alpha channel.
-  void (opaque ? image.removeAlpha() : image).toFile(`assets/images/${name}.png`);
+  void (opaque ? image.removeAlpha() : image).toFile(`${folder}/${name}.png`);
 }
