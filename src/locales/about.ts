@@ -26,10 +26,10 @@ export const about = {
       ja: '緯度と経度を送ります。サーバーには保存されません。',
       en: 'Your coordinates, to look up the address. They are not stored.',
     },
-    purchase: { ja: '購入・復元するとき', en: 'When you buy or restore' },
+    purchase: { ja: '購入・復元と残高の確認', en: 'Purchases and your balance' },
     purchaseDetail: {
-      ja: 'ストアのレシートを送ります。その後は起動時にも残高を確かめます。お名前や支払い情報は届きません。',
-      en: 'The store’s receipt, and from then on a check of your balance at start-up. We never see your name or how you pay.',
+      ja: '購入・復元のときにストアのレシートを送ります。アプリを開いたときは残高を確かめます。お名前や支払い情報は届きません。',
+      en: 'The store’s receipt when you buy or restore, and a check of your balance when the app opens. We never see your name or how you pay.',
     },
   },
   licences: {
