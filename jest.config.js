@@ -14,6 +14,9 @@ const TRANSFORMED = [
   'yocto-queue',
 ];
 
+// The parts of those that are plain CommonJS already. Babel takes most of a first run's time.
+const COMPILED = ['/lib/commonjs/.*\\.js$', '/expo-router/build/', '/@shopify/flash-list/dist/'];
+
 const SCRIPTS = '\\.[jt]sx?$';
 
 function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
@@ -34,6 +37,7 @@ function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED.join('|')})/)`,
+      ...COMPILED,
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };
@@ -41,7 +45,5 @@ function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
 
 module.exports = {
   testTimeout: 300_000,
-  // The app's query cache keeps a timer for a minute after its last screen has gone.
-  forceExit: true,
   projects: [require('jest-expo/ios/jest-preset'), require('jest-expo/android/jest-preset')].map(project),
 };

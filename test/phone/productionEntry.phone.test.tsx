@@ -30,7 +30,9 @@ jest.mock('expo-iap', () => ({
   ErrorCode: {},
 }));
 
-configure({ asyncUtilTimeout: 60_000 });
+// Real timers would fire outside `act`, and the query cache's would outlive the test.
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 10_000 });
 
 const press = async (role: string, name: string) =>
   userEvent.press((await screen.findAllByRole(role, { name }))[0]!);
