@@ -1,21 +1,25 @@
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import { createRef, useImperativeHandle, useState, type ReactNode } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { AppState, Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { palette } from '@/constants/theme';
 import type { Drawing, Images } from '@/services/ports/images';
 import { resize } from './resize';
+import { requireWholeImage } from './wholeImage';
 import { withinTime } from './withinTime';
 
 interface Sitting {
   key: number;
   drawing: Drawing;
+  shapes: JsxAST;
   onShown(): void;
-  onFailed(error: Error): void;
+  onSpoiled(error: Error): void;
 }
 
-const SHOW_TIMEOUT_MS = 15_000;
+const SITTING_TIMEOUT_MS = 20_000;
+const STRETCHED = { width: '100%', height: '100%', preserveAspectRatio: 'none' };
 const stage = createRef<(sitting: Sitting | null) => void>();
 const canvas = createRef<View>();
 const inTurn = pLimit(1);
@@ -23,32 +27,55 @@ let sittings = 0;
 
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
-async function capture(drawing: Drawing): Promise<string> {
+/** Read before anything is shown, so that a bad drawing can never leave a photo without its masks. */
+function readShapes(svg: string): JsxAST {
+  const shapes = parse(svg);
+  if (!shapes?.children.length) throw new Error('The drawing has no shapes');
+  return shapes;
+}
+
+async function captureCanvas(): Promise<string> {
+  // Layout is reported before the native views are mounted.
+  await nextFrame().then(nextFrame);
+  // iOS's other way of capturing gives a blank for a view larger than the screen.
+  return captureRef(canvas, { format: 'png', useRenderInContext: true });
+}
+
+/** Photo and shapes are mounted in one step, so no capture holds the first without the second. */
+async function capture(drawing: Drawing, shapes: JsxAST): Promise<string> {
+  let leaving: { remove(): void } | undefined;
+  const capturing = new Promise<string>((onCaptured, onSpoiled) => {
+    const onShown = () => void captureCanvas().then(onCaptured, onSpoiled);
+    stage.current?.({ key: (sittings += 1), drawing, shapes, onShown, onSpoiled });
+    // Android drops the photo from its view meanwhile, and would capture the shapes on nothing.
+    leaving = AppState.addEventListener('change', (state) => {
+      if (state === 'background') onSpoiled(new Error('The app left the screen'));
+    });
+  });
   try {
-    const shown = new Promise<void>((onShown, onFailed) =>
-      stage.current?.({ key: (sittings += 1), drawing, onShown, onFailed }),
-    );
-    await withinTime(SHOW_TIMEOUT_MS, shown);
-    // Layout is reported before the native views are mounted.
-    await nextFrame().then(nextFrame);
-    // iOS's other way of capturing gives a blank for a view larger than the screen.
-    return await captureRef(canvas, { format: 'png', useRenderInContext: true });
+    return await withinTime(SITTING_TIMEOUT_MS, capturing);
   } finally {
+    leaving?.remove();
     stage.current?.(null);
   }
 }
 
 export const draw: Images['draw'] = (drawing, encoding) =>
   inTurn(async () => {
-    const captured = await capture(drawing);
+    const shapes = readShapes(drawing.svg);
+    const captured = await pRetry(() => capture(drawing, shapes), { retries: 2, minTimeout: 100 });
     // iOS answers with a bare path outside the cache, and its size can be a pixel over.
     const uri = captured.startsWith('/') ? `file://${captured}` : captured;
-    const longEdge = Math.max(drawing.width, drawing.height);
-    return resize(uri, longEdge, encoding).finally(() => releaseCapture(captured));
+    try {
+      requireWholeImage(uri, 'png');
+      return await resize(uri, Math.max(drawing.width, drawing.height), encoding);
+    } finally {
+      releaseCapture(captured);
+    }
   });
 
-function Canvas({ sitting: { drawing, onShown, onFailed } }: { sitting: Sitting }) {
-  const { svg, backgroundUri } = drawing;
+function Canvas({ sitting: { drawing, shapes, onShown, onSpoiled } }: { sitting: Sitting }) {
+  const { backgroundUri } = drawing;
   const size = { width: drawing.width / PixelRatio.get(), height: drawing.height / PixelRatio.get() };
   return (
     <View
@@ -65,10 +92,11 @@ function Canvas({ sitting: { drawing, onShown, onFailed } }: { sitting: Sitting 
           resizeMode="stretch"
           fadeDuration={0}
           onLoad={onShown}
-          onError={({ nativeEvent }) => onFailed(new Error(String(nativeEvent.error)))}
+          // Android also reports here, after `onLoad`, a photo that it then failed to draw.
+          onError={({ nativeEvent }) => onSpoiled(new Error(String(nativeEvent.error)))}
         />
       )}
-      <SvgXml xml={svg} width="100%" height="100%" preserveAspectRatio="none" onError={onFailed} />
+      <SvgAst ast={shapes} override={STRETCHED} />
     </View>
   );
 }

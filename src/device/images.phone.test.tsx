@@ -1,8 +1,11 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { Image } from 'react-native';
+import { AppState, Image, PixelRatio, Platform, StyleSheet } from 'react-native';
+import { Rect, Svg } from 'react-native-svg';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { isDiskFull } from '@/utils/errors';
 import { draw, DrawingStage } from './DrawingStage';
 import { resize } from './resize';
 
@@ -12,6 +15,9 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
+const ON_ANDROID = Platform.OS === 'android';
+const WHOLE_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+const WHOLE_PNG = Uint8Array.of(0x89, 0x50, 0xae, 0x42, 0x60, 0x82);
 const JPEG = { format: 'jpeg', quality: 0.8 } as const;
 const MASKED = {
   svg: '<svg viewBox="0 0 4 3"><rect width="1" height="1"/></svg>',
@@ -20,9 +26,12 @@ const MASKED = {
   backgroundUri: 'file:///photo.jpg',
 };
 
+const saved = new File(Paths.cache, 'saved.jpg');
+
 function givenPicture(width: number, height: number) {
+  saved.write(WHOLE_JPEG);
   const release = jest.fn();
-  const saveAsync = jest.fn(async (_options: object) => ({ uri: 'file:///saved', width, height }));
+  const saveAsync = jest.fn(async (_options: object) => ({ uri: saved.uri, width, height }));
   const renderAsync = async () => ({ width, height, saveAsync, release });
   const context = { resize: jest.fn(), rotate: jest.fn(), renderAsync, release };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
@@ -50,29 +59,86 @@ test('the bitmaps are released even if saving fails', async () => {
   expect(picture.release).toHaveBeenCalledTimes(3);
 });
 
-async function startDrawing() {
-  givenPicture(800, 600);
-  jest.mocked(captureRef).mockResolvedValue('/capture.png');
-  render(<DrawingStage>{null}</DrawingStage>);
-  const outcome = draw(MASKED, JPEG).catch((error: Error) => error.message);
-  return { outcome, photo: await waitFor(() => screen.UNSAFE_getByType(Image)) };
-}
-const stageCleared = () => waitFor(() => expect(screen.UNSAFE_queryAllByType(Image).length).toBe(0));
-
-test('a drawing is captured only once its photo has loaded', async () => {
-  const { outcome, photo } = await startDrawing();
-  expect(captureRef).not.toHaveBeenCalled();
-  fireEvent(photo, 'load');
-  await stageCleared();
-  expect(await outcome).toEqual({ uri: 'file:///saved', width: 800, height: 600 });
-  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///capture.png');
-  expect(releaseCapture).toHaveBeenCalledWith('/capture.png');
+test('a picture that a full disk cut off on Android is removed, and never handed on', async () => {
+  givenPicture(4032, 3024);
+  saved.write(WHOLE_JPEG.slice(0, -1));
+  const refused = await resize('file:///photo.jpg', 2048, JPEG).then(() => false, isDiskFull);
+  // iOS writes all or fails by itself.
+  expect({ refused, kept: saved.exists }).toEqual({ refused: ON_ANDROID, kept: !ON_ANDROID });
 });
 
-test('a drawing on a damaged photo fails', async () => {
-  const { outcome, photo } = await startDrawing();
-  fireEvent(photo, 'error', { nativeEvent: { error: 'Unknown image format' } });
-  await stageCleared();
-  expect(await outcome).toBe('Unknown image format');
-  expect(captureRef).not.toHaveBeenCalled();
+describe('a drawing', () => {
+  const captured = new File(Paths.cache, 'capture.png');
+  const answer = ON_ANDROID ? captured.uri : captured.uri.replace('file://', '');
+  const result = { uri: saved.uri, width: 800, height: 600 };
+  const shownPhotos = () => screen.UNSAFE_queryAllByType(Image);
+
+  function startDrawing(drawing = MASKED) {
+    jest.useFakeTimers();
+    givenPicture(800, 600);
+    captured.write(WHOLE_PNG);
+    jest.mocked(captureRef).mockResolvedValue(answer);
+    render(<DrawingStage>{null}</DrawingStage>);
+    const settled = jest.fn();
+    void draw(drawing, JPEG).then(settled, (error: Error) => settled(error.message));
+    return (outcome: unknown) => waitFor(() => expect(settled).toHaveBeenCalledWith(outcome));
+  }
+
+  /** Waits for the photo to be on stage, acts as the phone would, and waits for it to go. */
+  async function sit(phone: (photo: ReturnType<typeof shownPhotos>[number]) => void) {
+    const photo = await waitFor(() => screen.UNSAFE_getByType(Image));
+    phone(photo);
+    await waitFor(() => expect(shownPhotos().includes(photo)).toBe(false), { interval: 10 });
+  }
+
+  test('is captured only once its photo has loaded, with the shapes over all of it', async () => {
+    const endsWith = startDrawing();
+    await sit((photo) => {
+      expect(captureRef).not.toHaveBeenCalled();
+      expect(StyleSheet.flatten(photo.props.style).width * PixelRatio.get()).toBe(800);
+      expect(screen.UNSAFE_getByType(Svg).props).toMatchObject({ width: '100%', viewBox: '0 0 4 3' });
+      expect(screen.UNSAFE_getAllByType(Rect)).toHaveLength(1);
+      fireEvent(photo, 'load');
+    });
+    await endsWith(result);
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(captured.uri);
+    expect(releaseCapture).toHaveBeenCalledWith(answer);
+  });
+
+  test.each(['', '<svg viewBox="0 0 4 3"></svg>'])(
+    'of %j fails, rather than give the bare photo',
+    async (svg) => {
+      await startDrawing({ ...MASKED, svg })(expect.stringMatching(/end of input|no shapes/));
+      expect(captureRef).not.toHaveBeenCalled();
+    },
+  );
+
+  test.each([[['error']], [['load', 'error']]])('fails if its photo keeps reporting %j', async (events) => {
+    const endsWith = startDrawing();
+    const nativeEvent = { error: 'Unknown image format' };
+    for (let tries = 0; tries < 3; tries++) {
+      await sit((photo) => events.forEach((event) => fireEvent(photo, event, { nativeEvent })));
+    }
+    await endsWith('Unknown image format');
+    expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+  });
+
+  test('is shown and captured again if the app left the screen meanwhile', async () => {
+    const endsWith = startDrawing();
+    jest.mocked(captureRef).mockResolvedValueOnce('file:///blank.png');
+    await sit((photo) => {
+      fireEvent(photo, 'load');
+      jest.mocked(AppState.addEventListener).mock.lastCall![1]('background');
+    });
+    await sit((photo) => fireEvent(photo, 'load'));
+    await endsWith(result);
+    expect(jest.mocked(ImageManipulator.manipulate).mock.calls).toEqual([[captured.uri]]);
+  });
+
+  test('whose capture a full disk cut off on Android fails', async () => {
+    const endsWith = startDrawing();
+    captured.write(WHOLE_PNG.slice(0, -1));
+    await sit((photo) => fireEvent(photo, 'load'));
+    await endsWith(ON_ANDROID ? expect.stringContaining('No space left') : result);
+  });
 });

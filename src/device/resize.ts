@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { Images } from '@/services/ports/images';
+import { requireWholeImage } from './wholeImage';
 
 export const resize: Images['resize'] = async (uri, longEdge, encoding, rotation = 0) => {
   // Each of these holds a decoded bitmap, 48 MB for a camera's photo, until it is released.
@@ -24,6 +25,7 @@ export const resize: Images['resize'] = async (uri, longEdge, encoding, rotation
         ? { format: SaveFormat.PNG }
         : { format: SaveFormat.JPEG, compress: encoding.quality },
     );
+    requireWholeImage(saved.uri, encoding.format);
     return { uri: saved.uri, width: saved.width, height: saved.height };
   } finally {
     held.forEach((native) => native.release());
