@@ -44,12 +44,24 @@ describe('the printer', () => {
     expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width: 595, height: 842, textZoom: 100 });
   });
 
-  test('gives up on a web view that has died', async () => {
+  const silence = new Promise<never>(() => undefined);
+
+  test('prints again when its web view has vanished, and only then starts the next', async () => {
     jest.useFakeTimers();
-    jest.mocked(printToFileAsync).mockReturnValue(new Promise(() => undefined));
-    const printing = printer.print('<p>');
-    jest.runOnlyPendingTimers();
-    await expect(printing).rejects.toThrow('No answer');
+    const print = jest.mocked(printToFileAsync).mockClear();
+    print.mockReturnValueOnce(silence).mockResolvedValue({ uri: 'file:///2.pdf', numberOfPages: 1 });
+    const printing = Promise.all([printer.print('first'), printer.print('second')]);
+    await jest.runAllTimersAsync();
+    expect(await printing).toEqual(['file:///2.pdf', 'file:///2.pdf']);
+    expect(print.mock.calls.map(([options]) => options?.html)).toEqual(['first', 'first', 'second']);
+  });
+
+  test('gives up on a web view that keeps dying', async () => {
+    jest.useFakeTimers();
+    jest.mocked(printToFileAsync).mockReturnValue(silence);
+    const outcome = printer.print('<p>').catch((error: Error) => error.message);
+    await jest.runAllTimersAsync();
+    expect(await outcome).toContain('No answer');
   });
 });
 
