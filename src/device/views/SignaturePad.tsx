@@ -44,6 +44,8 @@ export function SignaturePad({ ref, label, onDrawing }: SignaturePadProps) {
         trimWhitespace
         // Keeps Android's scroll view from taking over a stroke.
         nestedScrollEnabled
+        // The library recovers from a dead web process only on iOS.
+        webviewProps={{ onRenderProcessGone: () => pad.current?.reinitialize() }}
         onBegin={() => onDrawing(true)}
         onEnd={() => onDrawing(false)}
         onEmpty={() => answer(null)}

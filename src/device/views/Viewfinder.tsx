@@ -4,15 +4,20 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import type { ViewfinderProps } from '@/services/ports/views';
 import { AppError } from '@/utils/errors';
+import { withinTime } from '../withinTime';
+import { libraryZoom, PICTURE_SIZE } from './cameraSettings';
 import { SensorFrame } from './SensorFrame';
 
 // iOS refuses a capture while another is under way.
 const inTurn = pLimit(1);
+// Android never answers a capture whose view has gone, and every later one would wait behind it.
+const CAPTURE_TIMEOUT_MS = 15_000;
 
 async function takePicture(camera: CameraView | null): Promise<string> {
   if (!camera) throw new Error('The camera is closed');
   // Android then writes the sensor's own JPEG without decoding it. Importing turns it upright.
-  const { uri } = await camera.takePictureAsync({ quality: 0.92, skipProcessing: true });
+  const taking = camera.takePictureAsync({ quality: 0.92, skipProcessing: true });
+  const { uri } = await withinTime(CAPTURE_TIMEOUT_MS, taking);
   // iOS reports a failed write only by leaving the address out.
   if (!uri) throw new AppError('common.errors.diskFull');
   return uri;
@@ -20,6 +25,7 @@ async function takePicture(camera: CameraView | null): Promise<string> {
 
 export function Viewfinder({ ref, flash, torch, zoom, onState }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
+  const failedToStart = useRef(false);
   const [permission, , checkPermission] = useCameraPermissions({ request: true });
   useImperativeHandle(ref, () => ({ capture: () => inTurn(() => takePicture(camera.current)) }), []);
 
@@ -43,10 +49,17 @@ export function Viewfinder({ ref, flash, torch, zoom, onState }: ViewfinderProps
         style={StyleSheet.absoluteFill}
         flash={flash ? 'on' : 'off'}
         enableTorch={torch}
-        zoom={zoom}
+        zoom={libraryZoom(zoom)}
+        pictureSize={PICTURE_SIZE}
+        // The screen has its own blink. Android's would turn the whole window white just after it.
+        animateShutter={false}
         responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => onState('ready')}
-        onMountError={() => onState('unavailable')}
+        // iOS says "ready" even after failing to start, and a capture would then crash.
+        onCameraReady={() => !failedToStart.current && onState('ready')}
+        onMountError={() => {
+          failedToStart.current = true;
+          onState('unavailable');
+        }}
       />
     </SensorFrame>
   );

@@ -1,4 +1,4 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
@@ -15,12 +15,14 @@ jest.mock('expo-camera', () => ({
 
 const { Viewfinder, SignaturePad, HtmlPreview, DatePicker } = deviceViews;
 
+afterEach(() => void jest.useRealTimers());
+
 describe('the viewfinder', () => {
-  function show(granted: boolean) {
+  function show(granted: boolean, zoom = 0) {
     const [onState, checkPermission] = [jest.fn(), jest.fn()];
     const ref = createRef<ViewfinderHandle>();
     jest.mocked(useCameraPermissions).mockReturnValue([{ granted }, jest.fn(), checkPermission] as never);
-    render(<Viewfinder ref={ref} flash={false} torch={false} zoom={0} onState={onState} />);
+    render(<Viewfinder ref={ref} flash={false} torch={false} zoom={zoom} onState={onState} />);
     return { onState, checkPermission, capture: () => ref.current!.capture() };
   }
 
@@ -44,6 +46,38 @@ describe('the viewfinder', () => {
     expect(await Promise.all([capture(), capture()])).toEqual(['file:///shot.jpg', 'file:///shot.jpg']);
   });
 
+  test('takes the next shot after one that is never answered', async () => {
+    jest.useFakeTimers();
+    jest
+      .spyOn(CameraView.prototype, 'takePictureAsync')
+      .mockReturnValueOnce(new Promise(() => undefined))
+      .mockResolvedValue({ uri: 'file:///shot.jpg' } as never);
+    const { capture } = show(true);
+    const shots = Promise.allSettled([capture(), capture()]);
+    await jest.runAllTimersAsync();
+    expect(await shots).toMatchObject([{ status: 'rejected' }, { value: 'file:///shot.jpg' }]);
+  });
+
+  test('is not ready after failing to start, whatever iOS says next', () => {
+    const { onState } = show(true);
+    const { onMountError, onCameraReady } = screen.UNSAFE_getByType(CameraView).props;
+    onMountError();
+    onCameraReady();
+    expect(onState.mock.calls).toEqual([['unavailable']]);
+  });
+
+  test('zooms from the first step, and up to about 8 times', () => {
+    // Each platform's own formula, with a usual camera's greatest zoom.
+    const [none, firstStep, most] = [0, 1 / 8, 1].map((ours) => {
+      show(true, ours);
+      const { zoom } = screen.UNSAFE_getByType(CameraView).props;
+      return Platform.OS === 'ios' ? 150 ** zoom : Math.max(1, 8 * zoom);
+    });
+    expect(none).toBe(1);
+    expect(firstStep).toBeGreaterThan(1.25);
+    expect(most).toBeCloseTo(8, 0);
+  });
+
   test('names a full disk when iOS answers without a file', async () => {
     jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({} as never);
     await expect(show(true).capture()).rejects.toThrow('common.errors.diskFull');
@@ -61,6 +95,13 @@ test.each([
     createNodeMock: () => ({ injectJavaScript }),
   });
   expect(await ref.current!.read()).toEqual(png);
+});
+
+test('the signature pad starts anew when Android ends its web process', () => {
+  render(<SignaturePad label="Signature" onDrawing={jest.fn()} />);
+  const dead = screen.UNSAFE_getByType(WebView);
+  fireEvent(dead, 'renderProcessGone');
+  expect(screen.UNSAFE_getByType(WebView) === dead).toBe(false);
 });
 
 test('the preview fits the page to its width and runs no scripts', () => {
