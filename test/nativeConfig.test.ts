@@ -1,21 +1,26 @@
 import type { ConfigContext } from 'expo/config';
 import type { AndroidManifest, ExportedConfig, InfoPlist } from 'expo/config-plugins';
+import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import configure from '../app.config';
 import app from '../app.json';
-import { runExpo } from '../dev/tools/expo';
+import { ROOT, runExpo } from '../dev/tools/expo';
 import withTransferRules from '../plugins/withTransferRules';
 import { testFolder } from './support/services';
 
 let infoPlist: InfoPlist;
 let manifest: AndroidManifest['manifest'];
 let iosVersion: string;
+let privacy: Record<string, unknown>;
 
 beforeAll(async () => {
-  const { ios, android } = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']))._internal
-    .modResults;
+  const introspect = ['config', '--type', 'introspect', '--json'];
+  const config = JSON.parse(await runExpo(introspect, { SERVER_URL: 'https://tsuzuri.invalid' }));
+  const { ios, android } = config._internal.modResults;
+  privacy = config.ios.privacyManifests;
   infoPlist = ios.infoPlist;
   iosVersion = ios.podfileProperties['ios.deploymentTarget'];
   manifest = android.manifest.manifest;
@@ -62,6 +67,13 @@ test('iOS is new enough to keep finished credit packs in the purchase history', 
   expect(infoPlist.SKIncludeConsumableInAppPurchaseHistory).toBe(true);
 });
 
+test("Apple's privacy manifest names what the server keeps, and no tracking", () => {
+  expect(privacy.NSPrivacyTracking).toBe(false);
+  expect(privacy.NSPrivacyCollectedDataTypes).toContainEqual(
+    expect.objectContaining({ NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypePhotosorVideos' }),
+  );
+});
+
 test('a transfer between Android phones carries the documents folder and nothing else', async () => {
   const platformProjectRoot = testFolder();
   const config: ExportedConfig = withTransferRules({ name: 'test', slug: 'test' });
@@ -102,7 +114,13 @@ describe('a release build', () => {
     expect(configureRelease(' https://tsuzuri.invalid ').extra.serverUrl).toBe('https://tsuzuri.invalid');
   });
 
-  test('stops in the step that Xcode and Gradle run', async () => {
+  test('stops in the step where Xcode and Gradle embed the address, which is not told of a release', async () => {
+    const step = [join(ROOT, 'node_modules/expo-constants/scripts/getAppConfig.js'), ROOT, testFolder()];
+    const env = { PATH: process.env.PATH, SERVER_URL: 'http://tsuzuri.invalid' } as never;
+    await expect(promisify(execFile)(process.execPath, step, { env })).rejects.toThrow('needs SERVER_URL');
+  });
+
+  test('stops in the step where they bundle the code', async () => {
     const output = join(testFolder(), 'main.jsbundle');
     const step = ['export:embed', '--platform', 'ios', '--dev', 'false', '--bundle-output', output];
     await expect(runExpo(step, { SERVER_URL: 'http://tsuzuri.invalid', NODE_ENV: '' })).rejects.toThrow(
