@@ -5,6 +5,7 @@ import { whenShotsStored } from '@/services/photos/inbox';
 import type { PhotoDetails } from '@/services/photos/storePhoto';
 import type { ViewfinderHandle } from '@/services/ports/views';
 import { AppError, isDiskFull } from '@/utils/errors';
+import { useLeaveAfter } from './useLeaveAfter';
 import { useShotPosition } from './useShotPosition';
 import { useShowError } from './useShowError';
 
@@ -22,12 +23,19 @@ export function useShutter(viewfinder: RefObject<ViewfinderHandle | null>) {
   const showError = useShowError();
   const position = useShotPosition();
   const [underWay, setUnderWay] = useState(0);
+  const [exposures, setExposures] = useState(0);
+  // A phone drops the shots that it is still taking when the viewfinder goes.
+  useLeaveAfter(exposures > 0);
   // Photos that a full disk held back get another try.
   useEffect(() => void whenShotsStored(services).catch(showError), [services, showError]);
 
   async function shoot(details: PhotoDetails): Promise<boolean> {
     if (!viewfinder.current) return false;
-    const uri = viewfinder.current.capture().catch(failCapture);
+    const uri = viewfinder.current
+      .capture()
+      .catch(failCapture)
+      .finally(() => setExposures((count) => count - 1));
+    setExposures((count) => count + 1);
     setUnderWay((count) => count + 1);
     const photo = await capturePhoto(services, { ...details, ...position(), uri })
       .then(({ stored }) => stored.catch(failStoring))
@@ -35,5 +43,5 @@ export function useShutter(viewfinder: RefObject<ViewfinderHandle | null>) {
     setUnderWay((count) => count - 1);
     return !!photo;
   }
-  return { shoot, saving: underWay > 0 };
+  return { shoot, exposing: exposures > 0, saving: underWay > 0 };
 }

@@ -37,7 +37,8 @@ export function Camera({ job, firstSection }: { job: JobPhotos; firstSection?: s
   const [presses, setPresses] = useState(0);
   useSignatureWarning(job.jobId);
   // The camera is let go while another screen covers it, and has to start again.
-  if (!focused && state !== 'starting') setState('starting');
+  const live = focused || shutter.exposing;
+  if (!live && state !== 'starting') setState('starting');
 
   function shoot() {
     thump();
@@ -65,7 +66,7 @@ export function Camera({ job, firstSection }: { job: JobPhotos; firstSection?: s
         <CameraStage>
           {(stage) => (
             <>
-              {focused && state !== 'unavailable' && (
+              {live && state !== 'unavailable' && (
                 <Viewfinder ref={viewfinder} {...lights} zoom={zoom} onState={setState} />
               )}
               {!inTrouble && overlays(stage)}

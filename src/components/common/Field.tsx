@@ -41,6 +41,8 @@ export function Field({
           aria-label={label}
           placeholderTextColor={palette.placeholder}
           maxFontSizeMultiplier={2}
+          // iOS leaves a box that can scroll by itself under the keyboard. This one grows with its text.
+          scrollEnabled={input.multiline ? false : undefined}
           style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setFocused(true);

@@ -16,7 +16,12 @@ export function Overlays({ children }: { children: ReactNode }) {
   const onTop = topSurface === id;
   return (
     <>
-      <View style={layout.fill} importantForAccessibility={question ? 'no-hide-descendants' : 'auto'}>
+      {/* Left collapsable, a phone would move every screen to a new parent view at each question. */}
+      <View
+        collapsable={false}
+        style={layout.fill}
+        importantForAccessibility={question ? 'no-hide-descendants' : 'auto'}
+      >
         {children}
       </View>
       {onTop && question && <Dialog {...question} />}

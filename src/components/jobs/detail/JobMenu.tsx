@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
@@ -9,6 +10,8 @@ import { useJob } from '@/hooks/useJob';
 import { useDeleteJob, useRepeatVisit } from '@/hooks/useJobActions';
 import { useT } from '@/hooks/useT';
 
+const DISMISSAL_MS = 150;
+
 export function JobMenu({ jobId }: { jobId: string }) {
   const t = useT();
   const router = useRouter();
@@ -17,6 +20,12 @@ export function JobMenu({ jobId }: { jobId: string }) {
   const remove = useDeleteJob(jobId);
   const [shown, setShown] = useState<'menu' | 'sections' | 'template' | null>(null);
   const close = () => setShown(null);
+  // Of two sheets that close at once, iOS dismisses only the upper. The lower then blocks every touch.
+  function closeBoth() {
+    if (Platform.OS !== 'ios') return close();
+    setShown('menu');
+    setTimeout(close, DISMISSAL_MS);
+  }
   const closeAnd = (act: () => unknown) => () => {
     close();
     act();
@@ -58,8 +67,8 @@ export function JobMenu({ jobId }: { jobId: string }) {
             title={t('jobs.delete.action')}
             onPress={closeAnd(remove.run)}
           />
-          {shown === 'sections' && <SectionsSheet job={job} onClose={close} />}
-          {shown === 'template' && <SaveTemplateSheet jobId={jobId} onClose={close} />}
+          {shown === 'sections' && <SectionsSheet job={job} onClose={closeBoth} />}
+          {shown === 'template' && <SaveTemplateSheet jobId={jobId} onClose={closeBoth} />}
         </Sheet>
       )}
     </>
