@@ -27,6 +27,8 @@ export function Overlays({ children }: { children: ReactNode }) {
       {onTop && question && <Dialog {...question} />}
       {onTop && (
         <Toaster
+          // On iOS that overlay would keep VoiceOver from the whole app for as long as a toast shows.
+          fullWindowOverlay={false}
           theme="light"
           position="top-center"
           offset={76}
