@@ -108,13 +108,17 @@ for (const language of LANGUAGES) {
         await page.getByRole('heading').waitFor();
         await photograph(page, `${language}/first-run-${slide}`);
       }
+      await app.loadJobs({ jobs: [{ photos: [{ filePath: 'a.jpg' }] }] });
       await app.open('/', { failing: 'opening' });
       await page.getByRole('button').first().waitFor();
       await photograph(page, `${language}/database-trouble`);
+      await app.restart();
       await press(page, language, 'storage.trouble.save');
       const rescue = await app.takeShared();
       await photograph(page, `${language}/database-trouble-saved`);
-      await app.open('/backup', { failing: 'nothing', skipFirstRun: true });
+      await app.set({ failing: 'nothing', skipFirstRun: true });
+      await app.reinstall();
+      await app.open('/backup');
       await chooseBackup(page, translator(language)('backup.restore.choose'), rescue);
       await page.getByRole('dialog').waitFor();
       await photograph(page, `${language}/restore-rescued`);
