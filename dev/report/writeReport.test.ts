@@ -28,11 +28,19 @@ test('photos of every EXIF orientation, named relative to the file, print uprigh
   expect(rotations).toEqual(Array(8).fill(0));
 });
 
+test('a file in Shift_JIS is refused rather than garbled', async () => {
+  const [services, yamada] = [testServices(), '\x8e\x52\x93\x63'];
+  const input = join(services.folder, 'jobs.json');
+  await writeFile(input, JSON.stringify({ jobs: [{ propertyName: yamada }] }), 'latin1');
+  await expect(writeReport(services, input, `${input}.pdf`)).rejects.toThrow('utf-8');
+});
+
 test.each([
   [{ jobs: [] }, 'no jobs'],
   [{ jobs: [{ createdAt: 'yesterday' }] }, 'ISO'],
   [{ jobs: [{ photos: [{ filePath: 'a.jpg', section: 'roof' }] }] }, 'It has: before, after'],
   [{ jobs: [{ photos: [{ filePath: 'missing.jpg' }] }] }, 'missing.jpg'],
+  [{ jobs: [{ id: 'a' }, { id: 'a' }] }, 'More than one job'],
   [{ timeZone: 'Asia/Nowhere' }, 'time zone'],
   [{ pro: true, period: { from: '2020-01-01', to: '2020-01-31' } }, 'documents.errors.noJobs'],
 ])('%j is refused, and nothing is written', async (file, message) => {

@@ -41,8 +41,8 @@ function adoptTimeZone(json: unknown) {
 
 /** Returns the size of the file that it wrote. */
 export async function writeReport(services: NodeServices, input: string, output: string): Promise<number> {
-  // The decoder drops the byte order mark that Windows editors write.
-  const json: unknown = JSON.parse(new TextDecoder().decode(await readFile(input)));
+  // The decoder drops the byte order mark that Windows editors write, and refuses Shift_JIS.
+  const json: unknown = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(input)));
   adoptTimeZone(json);
   const loaded = await loadJobsFile(services, json, async (filePath) =>
     services.writeTemporary(await readFile(resolve(dirname(input), filePath))),

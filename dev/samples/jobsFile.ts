@@ -1,5 +1,6 @@
 import { DEFAULT_TEMPLATE } from '@/constants/templates';
 import { LAYOUTS } from '@/report/layouts';
+import { BLANK_ISSUE } from '@/services/issues/saveIssue';
 import { CHECK_RESULTS, ISSUE_STATUSES, PRIORITIES } from '@/types/findings';
 import { JOB_STATUSES } from '@/types/job';
 import { ROTATIONS } from '@/types/photo';
@@ -14,12 +15,25 @@ const optional = <Schema extends z.ZodType>(schema: Schema) =>
     .transform((value) => value ?? undefined)
     .optional();
 
+const orElse = <Schema extends z.ZodType>(schema: Schema, usual: z.output<Schema>) =>
+  schema.nullish().transform((value) => value ?? usual);
+
 const text = optional(z.string());
 const flag = optional(z.boolean());
+
+/** Spreadsheets and databases write 2027/01/07 09:00:00+0900, which is no more ambiguous than ISO's form. */
+const toIso = (written: string) =>
+  written
+    .replaceAll('/', '-')
+    .replace(' ', 'T')
+    .replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2');
+const isoForms = [z.iso.datetime({ offset: true, local: true }), z.iso.date()];
 /** Without an offset, in the local zone. */
 const instant = z
-  .union([z.iso.datetime({ offset: true, local: true }), z.iso.date()], 'Expected an ISO 8601 date')
-  .transform((written) => dayjs(written).valueOf());
+  .string()
+  .overwrite(toIso)
+  .pipe(z.union(isoForms, 'Expected an ISO 8601 date, such as 2027-01-07 or 2027-01-07T09:00:00+09:00'))
+  .transform((iso) => dayjs(iso).valueOf());
 const point = z.object({ x: z.number(), y: z.number() });
 const position = { lat: optional(z.number()), lng: optional(z.number()) };
 
@@ -46,25 +60,25 @@ const photo = z.object({
 
 const issue = z.object({
   description: z.string(),
-  priority: z.enum(PRIORITIES).optional(),
-  status: z.enum(ISSUE_STATUSES).optional(),
+  priority: orElse(z.enum(PRIORITIES), BLANK_ISSUE.priority),
+  status: orElse(z.enum(ISSUE_STATUSES), BLANK_ISSUE.status),
   photoId: text,
   createdAt: optional(instant),
 });
 
 const check = z.object({
   label: z.string(),
-  area: z.string().optional(),
-  result: z.enum(CHECK_RESULTS).optional(),
-  reading: z.string().optional(),
-  note: z.string().optional(),
+  area: orElse(z.string(), ''),
+  result: orElse(z.enum(CHECK_RESULTS), 'unchecked'),
+  reading: orElse(z.string(), ''),
+  note: orElse(z.string(), ''),
   photoId: text,
 });
 
 const job = z.object({
   id: text,
   title: text,
-  templateId: z.string().default(DEFAULT_TEMPLATE.id),
+  templateId: orElse(z.string(), DEFAULT_TEMPLATE.id),
   layout: optional(z.enum(LAYOUTS)),
   clientId: text,
   previousJobId: text,
@@ -80,8 +94,8 @@ const job = z.object({
   finalText: optional(z.string().transform((polished) => polished || null)),
   coverEnabled: flag,
   customerAbsent: flag,
-  photos: z.array(photo).default([]),
-  issues: z.array(issue).default([]),
+  photos: orElse(z.array(photo), []),
+  issues: orElse(z.array(issue), []),
   /** In place of the template's own. */
   checks: optional(z.array(check)),
   signature: optional(
@@ -92,10 +106,10 @@ const job = z.object({
 const client = z.object({
   id: text,
   name: z.string(),
-  addressee: z.string().default(''),
-  defaultLayout: z.enum(LAYOUTS).default('report'),
-  defaultTemplateId: z.string().default(DEFAULT_TEMPLATE.id),
-  coverEnabled: z.boolean().default(false),
+  addressee: orElse(z.string(), ''),
+  defaultLayout: orElse(z.enum(LAYOUTS), 'report'),
+  defaultTemplateId: orElse(z.string(), DEFAULT_TEMPLATE.id),
+  coverEnabled: orElse(z.boolean(), false),
 });
 
 export const jobsFileSchema = z.object({
@@ -104,19 +118,20 @@ export const jobsFileSchema = z.object({
   timeZone: text,
   pdfSize: optional(z.enum(PDF_SIZES)),
   pro: flag,
-  company: z
-    .object({
+  company: orElse(
+    z.object({
       tradeName: text,
       businessName: text,
       companyInfo: text,
       logoPath: text,
       coverEnabled: flag,
       issueSummaryEnabled: flag,
-    })
-    .default({}),
+    }),
+    {},
+  ),
   period: optional(z.object({ from: instant, to: instant, clientId: text })),
-  clients: z.array(client).default([]),
-  jobs: z.array(job).default([]),
+  clients: orElse(z.array(client), []),
+  jobs: orElse(z.array(job), []),
 });
 
 export type JobsFile = z.input<typeof jobsFileSchema>;

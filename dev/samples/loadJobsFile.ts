@@ -19,14 +19,18 @@ const SIGNATURE_LONG_EDGE = 900;
 type OpenPhoto = (filePath: string) => Promise<string>;
 type JobEntry = ParsedJobsFile['jobs'][number];
 
-/** The file refers to something that isn't there. */
+/** The file is well formed, but its entries don't fit together. */
 export class JobsFileError extends Error {}
 
 /** From the ids written in the file to those of the stored rows. */
 function idTable(kind: string) {
-  const stored = new Map<string | undefined, string>();
+  const stored = new Map<string, string>();
   return {
-    add: (written: string | undefined, id: string) => stored.set(written, id),
+    add(written: string | undefined, id: string) {
+      if (!written) return;
+      if (stored.has(written)) throw new JobsFileError(`More than one ${kind} has the id "${written}".`);
+      stored.set(written, id);
+    },
     find(written: string | undefined) {
       if (!written) return undefined;
       if (!stored.has(written)) throw new JobsFileError(`No earlier ${kind} has the id "${written}".`);
