@@ -1,4 +1,6 @@
 import { sql } from 'drizzle-orm';
+import { once } from 'node:events';
+import { watch } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -93,8 +95,17 @@ test('killed mid-upload it keeps no half file, and stopped mid-upload it finishe
   const killed = await runBuild(env);
   const phone = await newCaller(killed.url);
   const share = await phone.begin(sample);
-  const beginPdf = () =>
-    beginUpload(`${killed.url}/v1/shares/${share.id}/files/report.pdf`, phone.authorization, PDF);
+  async function beginPdf() {
+    // The server has the upload in hand once its temporary file has come and lost its name.
+    const watcher = watch(env.TMPDIR);
+    const [upload] = await Promise.all([
+      beginUpload(`${killed.url}/v1/shares/${share.id}/files/report.pdf`, phone.authorization, PDF),
+      once(watcher, 'change'),
+    ]).finally(() => watcher.close());
+    const names = async () => (await readdir(env.TMPDIR)).join();
+    await expect.poll(names, { timeout: 30_000 }).not.toContain('tsuzuri-upload');
+    return upload;
+  }
 
   const lost = await beginPdf();
   await killed.stop('SIGKILL');
