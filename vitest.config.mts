@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -11,6 +12,8 @@ export default defineConfig({
     setupFiles: ['test/support/setup.ts'],
     // Loading the libraries again for every file would take a third of the time.
     isolate: false,
+    // Vitest would leave one of two cores idle.
+    maxWorkers: Math.min(availableParallelism(), 4),
     env: { TZ: 'Asia/Tokyo' },
     testTimeout: 120_000,
     hookTimeout: 120_000,

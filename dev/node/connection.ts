@@ -7,6 +7,8 @@ export interface NodeConnection extends SqlConnection {
 
 export function openNodeConnection(file: string): NodeConnection {
   const sqlite = new Libsql(file);
+  // Data in Node is thrown away, so no commit need wait for the disk. The journal still works.
+  sqlite.exec('PRAGMA synchronous = OFF');
   return {
     execute: async (sql) => void sqlite.exec(sql),
     async query(sql, parameters) {

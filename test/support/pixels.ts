@@ -30,7 +30,7 @@ export async function readPixels(image: Uint8Array): Promise<Pixels> {
 export function colourAt({ width, height, data }: Pixels, x: number, y: number): Colour {
   const index = (fraction: number, length: number) => Math.min(length - 1, Math.floor(fraction * length));
   const start = (index(y, height) * width + index(x, width)) * 3;
-  return [...data.subarray(start, start + 3)] as Colour;
+  return [data[start]!, data[start + 1]!, data[start + 2]!];
 }
 
 export const isNear = (colour: Colour, wanted: Colour, tolerance = 48) =>
