@@ -15,7 +15,7 @@ import type { FontUse } from './pageFonts';
 
 interface PageAssets {
   fonts: (FontUse & { base64: string })[];
-  /** JPEG for photos and PNG for pictures, in base64. A picture whose file is gone has no entry. */
+  /** JPEG for photos and PNG for pictures, in base64. */
   images: Map<Shape, string>;
 }
 

@@ -2,8 +2,8 @@ import type { DocumentPlan } from '@/types/document';
 import { checkpoint } from '@/utils/tasks';
 import type { Folder } from '../ports/files';
 
-/** How much the library does before it lets the screen draw. */
-const OBJECTS_PER_TICK = 200;
+/** How much the library does before it lets the screen draw. An object can be a whole photo. */
+const OBJECTS_PER_TICK = 20;
 
 export async function joinPdfs(
   folder: Folder,

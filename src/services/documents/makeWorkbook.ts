@@ -10,7 +10,8 @@ import { outboxPath } from '../outbox';
 import { recipientImage } from '../photos/recipientImage';
 import { requirePro } from '../pro';
 import type { Services } from '../services';
-import { documentContext } from './documentContext';
+import { loadDocumentSettings } from './documentSettings';
+import { joinZips } from './joinZips';
 import { loadJobContent } from './loadContent';
 import { workbookFiles } from './workbookFiles';
 
@@ -30,22 +31,23 @@ export async function makeWorkbook(
   { signal, onProgress }: TaskOptions = {},
 ): Promise<{ path: string }> {
   await requirePro(services);
-  const context = await documentContext(services);
+  const { context } = await loadDocumentSettings(services);
   const { content } = await loadJobContent(services, jobId, context.locale);
   const sheet = sheets[kind](context, content);
   await checkpoint(signal);
   const files = await workbookFiles(sheet);
 
-  const entries: Record<string, Uint8Array> = {};
-  for (const [index, file] of files.entries()) {
+  // Zipped all at once, the photos would hold the screen for seconds. A streamed ZIP leaves the sizes out of
+  // each entry's header, which some spreadsheet readers refuse.
+  const zipped: Uint8Array[] = [];
+  for (const { name, content: held } of files) {
     await checkpoint(signal);
-    entries[file.name] =
-      'filePath' in file.content ? await uprightJpeg(services, file.content) : file.content;
-    onProgress?.(index + 1, files.length);
+    const bytes = 'filePath' in held ? await uprightJpeg(services, held) : held;
+    zipped.push(zipSync({ [name]: bytes }, { level: 0 }));
+    onProgress?.(zipped.length, files.length);
   }
 
   const path = outboxPath(services, jobFileName(content.job, sheet.name, '.xlsx'));
-  // Not streamed: that leaves the sizes out of each entry's header, which some spreadsheet readers refuse.
-  await services.files.cache.write(path, zipSync(entries, { level: 0 }));
+  await services.files.cache.write(path, joinZips(zipped));
   return { path };
 }

@@ -1,3 +1,4 @@
+import { documentOptions } from '@/report/documentOptions';
 import { jobChapter } from '@/report/jobDocument';
 import { monthlyDocument } from '@/report/monthlyDocument';
 import type { DocumentPlan } from '@/types/document';
@@ -9,8 +10,7 @@ import { safeFileName } from '@/utils/fileName';
 import { checkpoint } from '@/utils/tasks';
 import { requirePro } from '../pro';
 import type { Services } from '../services';
-import { documentContext } from './documentContext';
-import { documentOptions } from './documentOptions';
+import { loadDocumentSettings } from './documentSettings';
 import { loadJobContent } from './loadContent';
 import { loadOpenIssues } from './loadOpenIssues';
 import { findMonthlyJobs, jobCountProblem, mixedRecipients, type Period } from './monthlyRules';
@@ -38,10 +38,10 @@ export async function planMonthlyDocument(
   if (problem) throw problem;
   if (chosen.length < new Set(jobIds).size) throw new AppError('documents.errors.jobsChanged');
 
-  const context = await documentContext(services);
+  const { context, ...settings } = await loadDocumentSettings(services);
   const { t, locale } = context;
   const { addressee, coverEnabled } = await recipientChoices(services, chosen);
-  const { cover, issueSummary } = await documentOptions(services, { layout: 'report', coverEnabled });
+  const { cover, issueSummary } = documentOptions(settings, { layout: 'report', coverEnabled });
 
   const jobs = [];
   for (const { id } of chosen) {

@@ -1,7 +1,8 @@
 import { STANDARD_SHARPNESS } from '@/constants/documents';
 import type { DocumentPlan } from '@/types/document';
 import type { Services } from '../services';
-import { pageHtml, readyPage } from './pageHtml';
+import { pageHtml } from './pageHtml';
+import { readyPage } from './readyPage';
 
 /** One page exactly as it will print. Only that page's photos and fonts are read. */
 export async function previewPageHtml(

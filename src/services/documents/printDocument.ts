@@ -10,8 +10,8 @@ import type { TaskOptions } from '@/types/task';
 import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
 import type { Services } from '../services';
-import { shapeFile } from './pageHtml';
 import { printPages } from './printPages';
+import { BASE64_GROWTH, imageBase64 } from './readyPage';
 
 const SAMPLE_PHOTOS = 8;
 /** Roughly what fonts and the seal, and each page's text and rules, add to a PDF. */
@@ -35,7 +35,8 @@ async function mailSteps(services: Services, plan: DocumentPlan, signal?: AbortS
     let bytes = OVERHEAD_BYTES.document + OVERHEAD_BYTES.page * plan.pageCount;
     for (const shape of sample) {
       await checkpoint(signal);
-      bytes += ((await shapeFile(services, shape, sharpness)).byteSize * photos.length) / sample.length;
+      const byteSize = (await imageBase64(services, shape, sharpness)).length / BASE64_GROWTH;
+      bytes += (byteSize * photos.length) / sample.length;
     }
     if (bytes <= MAIL_TARGET_BYTES) return MAIL_SHARPNESS_STEPS.slice(step);
   }

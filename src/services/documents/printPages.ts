@@ -8,10 +8,10 @@ import { checkpoint } from '@/utils/tasks';
 import { outboxPath } from '../outbox';
 import type { Services } from '../services';
 import { joinPdfs } from './joinPdfs';
-import { pageHtml, readyPage, type ReadyPage } from './pageHtml';
+import { pageHtml } from './pageHtml';
+import { BASE64_GROWTH, readyPage, type ReadyPage } from './readyPage';
 
 const PAGES_READIED_AT_ONCE = 4;
-const BASE64_GROWTH = 4 / 3;
 /** More than the markup of a full line of Japanese. */
 const BYTES_PER_SHAPE = 400;
 
@@ -26,11 +26,12 @@ const EMPTY_PART: Part = { pages: [], fontFiles: [], bytes: 0 };
 
 function withPage(part: Part, ready: ReadyPage): Part {
   const fonts = pageFonts([ready.page]).filter(({ fileName }) => !part.fontFiles.includes(fileName));
-  const inlined = [...ready.files, ...fonts].reduce((sum, { byteSize }) => sum + byteSize, 0);
+  const fontBytes = fonts.reduce((sum, { byteSize }) => sum + byteSize * BASE64_GROWTH, 0);
+  const imageBytes = ready.images.reduce((sum, [, base64]) => sum + base64.length, 0);
   return {
     pages: [...part.pages, ready],
     fontFiles: [...part.fontFiles, ...fonts.map(({ fileName }) => fileName)],
-    bytes: part.bytes + inlined * BASE64_GROWTH + ready.page.length * BYTES_PER_SHAPE,
+    bytes: part.bytes + fontBytes + imageBytes + ready.page.length * BYTES_PER_SHAPE,
   };
 }
 
@@ -47,19 +48,19 @@ export async function printPages(
   // Each page is readied and then printed, and the last step joins the parts.
   const advance = (steps: number) => onProgress?.((stepsDone += steps), 2 * plan.pageCount + 1);
 
-  async function printPart(pages: ReadyPage[]): Promise<string> {
+  async function printPart(pages: ReadyPage[]) {
     const html = await pageHtml(services, plan, pages);
     await checkpoint(signal);
     const uri = await services.printer.print(html).catch((cause: unknown) => {
       throw new AppError('documents.errors.printFailed', {}, { cause });
     });
-    const partPath = outboxPath(services, 'part.pdf');
+    // The first part is usually the whole, so it goes straight to its place.
+    const partPath = partPaths.length === 0 ? path : outboxPath(services, 'part.pdf');
     partPaths.push(partPath);
     await cache.adopt(uri, partPath);
     if (!(await cache.size(partPath))) throw new AppError('documents.errors.printFailed');
     advance(pages.length);
     await checkpoint(signal);
-    return partPath;
   }
 
   try {
@@ -74,11 +75,13 @@ export async function printPages(
         advance(1);
       }
     }
-    const lastPath = await printPart(part.pages);
-    if (partPaths.length === 1) await cache.adopt(await cache.uri(lastPath), path);
-    else await cache.write(path, await joinPdfs(cache, partPaths, plan, signal));
+    await printPart(part.pages);
+    if (partPaths.length > 1) await cache.write(path, await joinPdfs(cache, partPaths, plan, signal));
     advance(1);
+  } catch (error) {
+    await cache.remove(path);
+    throw error;
   } finally {
-    for (const partPath of partPaths) await cache.remove(partPath);
+    for (const partPath of partPaths.slice(1)) await cache.remove(partPath);
   }
 }

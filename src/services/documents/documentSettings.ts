@@ -5,8 +5,8 @@ import { loadLocale } from '../preferences';
 import { hasPro } from '../pro';
 import type { Services } from '../services';
 
-/** The language and the issuer. Each picture that it names is on disk. */
-export async function documentContext(services: Services): Promise<DocumentContext> {
+/** What a document takes from outside its jobs. Each picture that the context names is on disk. */
+export async function loadDocumentSettings(services: Services) {
   const [locale, pro, company] = await Promise.all([
     loadLocale(services),
     hasPro(services),
@@ -14,7 +14,7 @@ export async function documentContext(services: Services): Promise<DocumentConte
   ]);
   const { sealPath, logoPath } = company;
   const showsLogo = pro && logoPath && (await services.files.documents.size(logoPath));
-  return {
+  const context: DocumentContext = {
     t: translator(locale.language),
     locale,
     issuer: {
@@ -24,4 +24,5 @@ export async function documentContext(services: Services): Promise<DocumentConte
       logoPath: showsLogo ? logoPath : null,
     },
   };
+  return { context, pro, company };
 }
