@@ -2,6 +2,7 @@
 import { CUT_SLICE, FONT_WEIGHTS, SEAL_FONT_FILE, sliceFileName } from '@/constants/documents';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
 import { documents } from '@/locales/documents';
+import { layouts } from '@/report/layouts';
 import { create, type Font } from 'fontkit';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -42,7 +43,7 @@ async function main() {
   const packaged = Object.keys(ranges)
     .map((name) => name.replace(/[[\]]/g, ''))
     .reverse();
-  const ownWords = JSON.stringify([documents, BUILT_IN_TEMPLATES]);
+  const ownWords = JSON.stringify([documents, layouts, BUILT_IN_TEMPLATES]);
   const rare = new Set(
     (await describeSlices(packaged))
       .flatMap(({ name, characters }) => (COMMON_SLICES.test(name) ? [] : [...characters]))
