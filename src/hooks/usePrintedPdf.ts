@@ -32,7 +32,11 @@ export function usePrintedPdf({ plan, jobIds, onReplan }: Printable, size: PdfSi
     return { ...document, plan, size };
   });
 
-  const print = () => task.run().then((result) => result && setPrinted(result));
+  const print = () =>
+    task.run().then((result) => {
+      if (result) setPrinted(result);
+      return result;
+    });
   const onNewDocument = useEffectEvent(print);
   useEffect(() => void onNewDocument(), [plan, size]);
 
@@ -48,9 +52,10 @@ export function usePrintedPdf({ plan, jobIds, onReplan }: Printable, size: PdfSi
   async function share() {
     if (!file) return;
     // The system can empty the cache while the preview is open.
-    if (!(await files.cache.size(file.path))) return print();
-    sharedPath.current = file.path;
-    await send({ path: file.path, mimeType: PDF_MIME_TYPE, jobIds });
+    const path = (await files.cache.size(file.path)) ? file.path : (await print())?.path;
+    if (!path) return;
+    sharedPath.current = path;
+    await send({ path, mimeType: PDF_MIME_TYPE, jobIds });
   }
   return { file, share, retry: print, fraction: task.fraction, error: task.error };
 }

@@ -150,3 +150,36 @@ test('a Pro user picks a layout and a size, and sends photos and a workbook', as
   await expect(page.getByRole('button', { name: /Fit for mail \d+ KB/ })).toBeVisible();
   expect((await sharePdf(app, page)).text).toContain('Photo ledger');
 });
+
+test('Share prints again if the cache was emptied, and a file too large for mail says so', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { airplaneMode: true, shareAnswer: 'dismissed' });
+  await openPreview(app, { jobs: [job] });
+  await expect(page.getByRole('button', { name: /Standard \d+ KB/ })).toBeVisible();
+  await page.evaluate(async () => {
+    for (const folder of ['outbox', 'copies']) await window.tsuzuri.services.files.cache.remove(folder);
+  });
+  expect((await sharePdf(app, page)).images).toHaveLength(1);
+
+  await page.evaluate(() => {
+    window.tsuzuri.services.printer.print = async () => URL.createObjectURL(new Blob([new Uint8Array(4e6)]));
+  });
+  await app.setPreferences({ pdfSize: 'mail' });
+  await expect(page.getByText('It can’t get under 3 MB')).toBeVisible();
+  await button(page, 'Share').click();
+  expect((await app.takeShared()).bytes.length).toBe(4e6);
+});
+
+test('the preview names a photo that was lost since it was last open', async ({ app, page }) => {
+  await app.open('/', { airplaneMode: true });
+  const jobId = await openPreview(app, { jobs: [job] });
+  await expect(page.getByRole('button', { name: /Standard \d+ KB/ })).toBeVisible();
+  await button(page, 'Back').click();
+  const { filePath } = (await app.readJob(jobId)).photos[0]!;
+  await page.evaluate((path) => window.tsuzuri.services.files.documents.remove(path), filePath);
+  await app.navigate(`/job/${jobId}/preview`);
+  await expect(page.getByText('1 photo can’t be read and is left out')).toBeVisible();
+  await expect(page.getByText(/Aoba Court · .* · Before/)).toBeVisible();
+});

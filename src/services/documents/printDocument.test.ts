@@ -4,11 +4,12 @@ import { expect, test } from 'vitest';
 import { MAIL_TARGET_BYTES, MAX_PRINT_HTML_BYTES } from '@/constants/documents';
 import { LAYOUTS } from '@/report/layouts';
 import { ROTATIONS } from '@/types/photo';
-import { linesOn, printed, somePhotos, withJobs } from '../../../test/support/documents';
+import { linesOn, photosOn, printed, somePhotos, withJobs } from '../../../test/support/documents';
 import { readPdf } from '../../../test/support/pdf';
 import { rotationOf } from '../../../test/support/photos';
 import { OUTBOX_FOLDER } from '../outbox';
 import { importPhoto } from '../photos/importPhoto';
+import { warmCopies } from '../photos/warmCopies';
 import { planJobDocument } from './planJobDocument';
 import { previewPageHtml } from './previewPageHtml';
 import { printDocument } from './printDocument';
@@ -106,6 +107,25 @@ test('a cancelled or failed print leaves no file', async () => {
     await expect(printDocument(services, plan, 'standard')).rejects.toThrow('documents.errors.printFailed');
   }
   expect(await services.files.cache.list(OUTBOX_FOLDER)).toEqual([]);
+});
+
+test('a cache emptied in mid-print fails it rather than leave a slot blank, and the next print is whole', async () => {
+  const { services, plan } = await planned({ jobs: [{ photos: somePhotos(1) }] });
+  const { cache } = services.files;
+  const { adopt } = cache;
+  cache.adopt = (uri, path) => adopt(uri, path).then(() => cache.remove('copies'));
+  await expect(printDocument(services, plan, 'standard')).rejects.toThrow('documents.errors.printFailed');
+  cache.adopt = adopt;
+  expect((await printed(services, plan)).images).toHaveLength(1);
+});
+
+test('the copy made at capture is the one that the job’s layout needs', async () => {
+  const jobs = [{ layout: 'ledger' as const, photos: somePhotos(1, '1000x750') }];
+  const { services, plan } = await planned({ pro: true, jobs });
+  await warmCopies(services, photosOn(plan.pages[0]!)[0]!.photo);
+  const warmed = await services.files.cache.list('copies');
+  await previewPageHtml(services, plan, 0);
+  expect(await services.files.cache.list('copies')).toEqual(warmed);
 });
 
 test('the preview of a page prepares only that page’s photos', async () => {

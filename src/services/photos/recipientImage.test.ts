@@ -74,3 +74,16 @@ test('missing, cut and scrambled files are found, and a passing failure is forgi
     await expect(recipientImage(services, photo, SPEC)).rejects.toThrow('photos.errors.unreadable');
   expect(await findUnreadablePhotos(services, all)).toEqual([missing, cut, scrambled]);
 });
+
+test('a photo that was forgiven isn’t tried again, and keeps its copies', async () => {
+  const { services, add } = await photoJob();
+  const photo = await add();
+  const resize = vi.spyOn(services.images, 'resize').mockRejectedValueOnce(new Error('out of memory'));
+  await expect(pixelsOf(services, photo)).rejects.toThrow('photos.errors.unreadable');
+  await pixelsOf(services, photo);
+
+  resize.mockClear();
+  expect(await findUnreadablePhotos(services, [photo])).toEqual([]);
+  await pixelsOf(services, photo);
+  expect(resize).not.toHaveBeenCalled();
+});
