@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { DATABASE_PATH } from '@/constants/databaseFile';
 import type { SqlConnection } from '@/db/connection';
 import { createDatabase } from '@/db/database';
-import type { Folder } from '@/services/ports/files';
+import type { FileReader, Folder } from '@/services/ports/files';
 import { openNodeConnection } from '../../../dev/node/connection';
 import type { NodeServices } from '../../../dev/node/services';
 import { testFolder } from '../../support/services';
@@ -71,10 +71,21 @@ export function withFault(phone: NodeServices, fault: Fault, at: number) {
   };
 
   const { files, images, printer } = phone;
+  // The system closes the files of an app that has stopped.
+  const readers: FileReader[] = [];
   const services: NodeServices = {
     ...phone,
     database: createDatabase(async () => connection),
-    files: { ...files, documents: watchFolder(files.documents), cache: watchFolder(files.cache) },
+    files: {
+      ...files,
+      documents: watchFolder(files.documents),
+      cache: watchFolder(files.cache),
+      async openReader(uri) {
+        const reader = await files.openReader(uri);
+        readers.push(reader);
+        return reader;
+      },
+    },
     images: {
       resize: (...args) => write('resize', () => images.resize(...args)),
       draw: (...args) => write('draw', () => images.draw(...args)),
@@ -98,6 +109,7 @@ export function withFault(phone: NodeServices, fault: Fault, at: number) {
       await Promise.race([stopped, inTurn(() => {})]);
       const folder = copyOf(phone.folder);
       sqlite.close();
+      await Promise.all(readers.map((reader) => reader.close()));
       return { folder, failure };
     },
   };
