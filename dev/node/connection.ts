@@ -5,10 +5,9 @@ export interface NodeConnection extends SqlConnection {
   close(): void;
 }
 
-export function openNodeConnection(file: string): NodeConnection {
+export function openNodeConnection(file: string, pragmas = ''): NodeConnection {
   const sqlite = new Libsql(file);
-  // Data in Node is thrown away, so no commit need wait for the disk. The journal still works.
-  sqlite.exec('PRAGMA synchronous = OFF');
+  sqlite.exec(pragmas);
   return {
     execute: async (sql) => void sqlite.exec(sql),
     async query(sql, parameters) {

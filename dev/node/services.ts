@@ -24,8 +24,9 @@ export interface NodeServices extends Services {
 /** The app's services in Node, with all data in `folder`. A second call on the same folder is a restart. */
 export function createNodeServices({
   folder,
+  connect = openNodeConnection,
   ...overrides
-}: { folder: string } & Partial<Services>): NodeServices {
+}: { folder: string; connect?: typeof openNodeConnection } & Partial<Services>): NodeServices {
   const databaseFile = join(folder, 'documents', DATABASE_PATH);
   mkdirSync(dirname(databaseFile), { recursive: true });
   const writeTemporary = temporaryWriter(folder);
@@ -39,7 +40,7 @@ export function createNodeServices({
     ...server,
     serverUrl: 'https://tsuzuri.invalid',
     billing: createStandInBilling(overrides.credits ?? server.credits),
-    database: createDatabase(async () => (connection ??= openNodeConnection(databaseFile))),
+    database: createDatabase(async () => (connection ??= connect(databaseFile))),
     files,
     images: createNodeImages(writeTemporary),
     fonts: nodeFonts,

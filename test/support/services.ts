@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Services } from '@/services/services';
+import { openNodeConnection } from '../../dev/node/connection';
 import { closePrinter } from '../../dev/node/printer';
 import { createNodeServices, type NodeServices } from '../../dev/node/services';
 
@@ -21,6 +22,9 @@ export function testFolder(): string {
   return folder;
 }
 
+/** No commit waits for the disk. The journal still works. */
+export const openTestConnection = (file: string) => openNodeConnection(file, 'PRAGMA synchronous = OFF');
+
 /** A fresh install. Pass another's `folder` to restart that one. */
 export const testServices = (overrides: Partial<Services> & { folder?: string } = {}): NodeServices =>
-  createNodeServices({ ...overrides, folder: overrides.folder ?? testFolder() });
+  createNodeServices({ ...overrides, connect: openTestConnection, folder: overrides.folder ?? testFolder() });

@@ -5,9 +5,8 @@ import { DATABASE_PATH } from '@/constants/databaseFile';
 import type { SqlConnection } from '@/db/connection';
 import { createDatabase } from '@/db/database';
 import type { FileReader, Folder } from '@/services/ports/files';
-import { openNodeConnection } from '../../../dev/node/connection';
 import type { NodeServices } from '../../../dev/node/services';
-import { testFolder } from '../../support/services';
+import { openTestConnection, testFolder } from '../../support/services';
 
 export const FAULTS = ['stop', 'full disk'] as const;
 export type Fault = (typeof FAULTS)[number];
@@ -60,7 +59,7 @@ export function withFault(phone: NodeServices, fault: Fault, at: number) {
 
   const databaseFile = join(phone.folder, 'documents', DATABASE_PATH);
   mkdirSync(dirname(databaseFile), { recursive: true });
-  const sqlite = openNodeConnection(databaseFile);
+  const sqlite = openTestConnection(databaseFile);
   function statement<Result>(sql: string, run: () => Promise<Result>) {
     if (WRITING_SQL.test(sql)) return write(`sql ${sql.slice(0, 40)}`, run);
     return fault === 'stop' && hasStruck() ? never : run();
