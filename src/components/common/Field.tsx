@@ -1,7 +1,8 @@
 import { countCharacters } from '@tsuzuri/contract';
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 import { palette, radius, space, textStyles, TOUCH_SIZE } from '@/constants/theme';
+import { KeepInViewContext } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Labelled, type LabelledProps } from './Labelled';
 import { Txt } from './Txt';
@@ -32,10 +33,12 @@ export function Field({
   ...input
 }: FieldProps) {
   const [focused, setFocused] = useState(false);
-  const counter = limit === undefined ? aside : <Counter text={input.value} limit={limit} />;
+  const box = useRef<View>(null);
+  const keepInView = use(KeepInViewContext);
+  const counter = limit === undefined ? aside : <Counter text={input.value} limit={limit} typing={focused} />;
   return (
     <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error} aside={counter}>
-      <View style={[fieldBox, focused && styles.focused, !!error && styles.invalid]}>
+      <View ref={box} style={[fieldBox, focused && styles.focused, !!error && styles.invalid]}>
         {icon && <Icon name={icon} size={20} color={palette.mutedInk} />}
         <TextInput
           aria-label={label}
@@ -46,10 +49,12 @@ export function Field({
           style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setFocused(true);
+            keepInView?.(box.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
+            keepInView?.(null);
             onBlur?.(event);
           }}
           {...input}
@@ -60,8 +65,9 @@ export function Field({
   );
 }
 
-function Counter({ text, limit }: { text: string; limit: number }) {
+function Counter({ text, limit, typing }: { text: string; limit: number; typing: boolean }) {
   const count = countCharacters(text.trim());
+  if (!typing && count <= limit) return null;
   return (
     <Txt variant="tag" color={count > limit ? palette.redInk : palette.muted}>
       {count} / {limit}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '@/constants/theme';
+import { FormScroll } from './FormScroll';
 import { layout } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -22,12 +23,11 @@ export function Screen({ scroll = true, footer, children, ...header }: ScreenPro
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <ScreenHeader {...header} />
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           contentContainerStyle={[layout.readable, styles.body, { paddingBottom: space.xl + belowBody }]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[layout.fill, layout.readable, { paddingBottom: belowBody }]}>{children}</View>
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { palette, radius, space } from '@/constants/theme';
 import { useOverlayState } from '@/contexts/OverlayContext';
 import { useAskToDiscard } from '@/hooks/useAsk';
 import { useT } from '@/hooks/useT';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Overlays } from './Overlays';
@@ -58,9 +59,7 @@ export function Sheet({ title, dirty, onClose, footer, scroll = true, children }
                 <IconButton icon="close" label={t('common.close')} onPress={close} />
               </View>
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                  {children}
-                </ScrollView>
+                <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
               ) : (
                 <View style={layout.fill}>{children}</View>
               )}

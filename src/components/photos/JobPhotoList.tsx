@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSkeleton } from '@/components/common/CardSkeleton';
+import { FormScroll } from '@/components/common/FormScroll';
 import { Loaded } from '@/components/common/Loaded';
 import { space } from '@/constants/theme';
 import { useImportPictures } from '@/hooks/useImportPictures';
@@ -48,7 +49,7 @@ function Sections({ job, header, footer }: Surroundings & { job: JobPhotos }) {
       }
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={FormScroll}
       contentContainerStyle={styles.content}
     />
   );
