@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
@@ -16,18 +17,24 @@ export default function StoreScreen() {
   const t = useT();
   const online = useOnline();
   const { products, buy, buying, notice } = useStore();
+  const proFirst = useLocalSearchParams().first === 'pro';
 
   return (
     <Screen title={t('store.title')} footer={notice && <Notice {...notice} />}>
       {!online && <Notice tone="amber" icon="cloud-offline" message={t('store.errors.offline')} />}
-      <BalanceCard />
+      {!proFirst && <BalanceCard />}
       <Loaded query={products} skeleton={<CardSkeleton count={4} pictureSize={36} />}>
-        {(onSale) => (
-          <>
-            <PackList products={onSale} buying={buying} onBuy={buy} />
-            <ProCard products={onSale} buying={buying} onBuy={buy} />
-          </>
-        )}
+        {(onSale) => {
+          const offer = { products: onSale, buying, onBuy: buy };
+          return (
+            <>
+              {proFirst && <ProCard {...offer} />}
+              {proFirst && <BalanceCard />}
+              <PackList {...offer} />
+              {!proFirst && <ProCard {...offer} />}
+            </>
+          );
+        }}
       </Loaded>
       <RestoreButton />
       <Txt variant="detail" color={palette.muted} centered>

@@ -12,6 +12,8 @@ export function useOfferUndo() {
       undo();
     };
     const toastId = toast.success(message, {
+      // At the top it would hide the row that is to be tapped next.
+      position: 'bottom-center',
       action: { label: t('issues.undo'), onClick },
       styles: { textContainer: styles.line, title: styles.message, buttons: styles.buttons },
       actionButtonStyle: styles.button,

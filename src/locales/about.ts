@@ -5,9 +5,9 @@ export const about = {
   summary: { ja: 'データの扱い、ライセンス', en: 'Version, your data, licences' },
   version: { ja: 'バージョン {{version}}', en: 'Version {{version}}' },
   leaving: {
-    title: { ja: '端末の外に出るもの', en: 'What leaves this phone' },
+    title: { ja: '外部に送信する情報', en: 'What leaves this phone' },
     intro: {
-      ja: '写真と報告書は、この端末の中に保存されます。広告や利用状況の収集はありません。当方のサーバーと通信するのは次のときだけで、無作為に作った端末の番号を添えます。',
+      ja: '写真と報告書は、この端末の中に保存されます。広告や利用状況の収集はありません。サーバーと通信するのは次の場合だけです。通信には、ランダムに作った識別番号を使います。',
       en: 'Photos and reports stay on this phone, and there are no adverts or analytics. The app talks to our server only in these cases, under a random number for this install.',
     },
     policy: { ja: 'プライバシーポリシー', en: 'Privacy policy' },

@@ -10,7 +10,6 @@ export const backup = {
   photos: { ja: '写真 {{count}}枚', en: '{{count}} photos', one: '1 photo' },
   others: { ja: 'その他 {{count}}件', en: '{{count}} other items', one: '1 other item' },
   separator: { ja: '・', en: ', ' },
-  andMore: { ja: 'ほか{{count}}件', en: 'and {{count}} more' },
   never: { ja: 'バックアップはまだありません', en: 'No backup yet' },
   last: { ja: '前回：{{date}}', en: 'Last backup: {{date}}' },
   reminder: {

@@ -3,6 +3,7 @@ import type { Messages } from './define';
 export const camera = {
   title: { ja: 'カメラ', en: 'Camera' },
   shutter: { ja: 'シャッター', en: 'Shutter' },
+  oneShotFor: { ja: '「{{section}}」に追加', en: 'Add to {{section}}' },
   flash: { ja: 'フラッシュ', en: 'Flash' },
   torch: { ja: 'ライト', en: 'Torch' },
   zoomIn: { ja: '拡大', en: 'Zoom in' },

@@ -11,7 +11,7 @@ export const clients = {
   defaultTemplate: { ja: 'いつものテンプレート', en: 'Default template' },
   coverHint: {
     ja: 'この取引先の案件では、設定画面より優先されます',
-    en: 'For this client’s jobs, it outranks Settings',
+    en: 'Overrides Settings for this client’s jobs',
   },
   withCover: { ja: '表紙あり', en: 'With cover' },
   empty: { ja: '取引先はまだありません', en: 'No clients yet' },

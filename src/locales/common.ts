@@ -3,6 +3,7 @@ import type { Messages } from './define';
 export const common = {
   appName: { ja: '現場つづり', en: 'Genba Tsuzuri' },
   add: { ja: '追加', en: 'Add' },
+  andMore: { ja: 'ほか{{count}}件', en: 'and {{count}} more' },
   back: { ja: '戻る', en: 'Back' },
   cancel: { ja: 'キャンセル', en: 'Cancel' },
   close: { ja: '閉じる', en: 'Close' },
@@ -11,11 +12,15 @@ export const common = {
   edit: { ja: '編集', en: 'Edit' },
   loading: { ja: '読み込み中', en: 'Loading' },
   pro: { ja: 'Pro', en: 'Pro' },
-  retry: { ja: 'もう一度試す', en: 'Try again' },
+  retry: { ja: '再試行', en: 'Try again' },
   seePro: { ja: 'Proの内容を見る', en: 'See Pro' },
   save: { ja: '保存', en: 'Save' },
   toJobs: { ja: '案件一覧へ', en: 'Go to your jobs' },
   cannotShow: { ja: '表示できませんでした', en: 'This couldn’t be shown' },
+  cannotShowHint: {
+    ja: '続くときは、アプリを開き直してください。',
+    en: 'If it keeps happening, close the app and open it again.',
+  },
   addressee: {
     label: { ja: '宛名', en: 'Addressee' },
     example: { ja: '例：さくら不動産管理', en: 'e.g. Sakura Property Management' },

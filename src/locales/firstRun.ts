@@ -8,14 +8,14 @@ export const firstRun = {
   shoot: {
     title: { ja: '撮るだけで、報告書に', en: 'Shoot it, and it’s a report' },
     text: {
-      ja: '作業の前後を撮れば、写真が自動で並びます。\n電波のない現場でも使えます。',
+      ja: '作業前後の写真が自動で並びます。\n電波のない現場でも使えます。',
       en: 'Take the befores and afters, and they fall into place. It all works with no signal.',
     },
   },
   send: {
     title: { ja: 'その場でサイン、すぐ送付', en: 'Signed and sent from the site' },
     text: {
-      ja: 'サインをもらって、PDFかリンクで送付。\n受け取る側にアプリは要りません。',
+      ja: 'PDFでもリンクでも送れます。\nお客様にアプリは要りません。',
       en: 'Get the customer’s signature, then send a PDF or a link. They need no app to open it.',
     },
   },

@@ -1,7 +1,7 @@
 import type { Messages } from './define';
 
 export const issues = {
-  title: { ja: '指摘', en: 'Issues' },
+  title: { ja: '指摘事項', en: 'Issues' },
   add: { ja: '指摘を追加', en: 'Add issue' },
   edit: { ja: '指摘を編集', en: 'Edit issue' },
   description: { ja: '内容', en: 'Description' },

@@ -38,7 +38,7 @@ export const jobs = {
       en: 'Add clients on the Clients tab to choose them here.',
     },
     clientHint: {
-      ja: '宛名・書式・テンプレート・表紙をまとめて設定',
+      ja: '宛名や書式をまとめて設定します',
       en: 'Sets the addressee, layout, template and cover',
     },
     date: { ja: '作業日', en: 'Date' },

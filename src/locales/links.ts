@@ -4,6 +4,7 @@ export const links = {
   title: { ja: 'リンクで共有', en: 'Share link' },
   create: { ja: 'リンクを作成', en: 'Create link' },
   createAnother: { ja: '新しいリンクを作成', en: 'Create a new link' },
+  sendPdfInstead: { ja: 'PDFを作成する', en: 'Make the PDF' },
   intro: {
     title: { ja: '報告書をリンクで送る', en: 'Send the report as a link' },
     noApp: { ja: '相手はアプリ不要', en: 'No app needed' },

@@ -16,12 +16,11 @@ export const monthly = {
   noneTicked: { ja: 'PDFに入れる案件を選んでください。', en: 'Tick the jobs to include.' },
   create: { ja: 'PDFを作成', en: 'Create PDF' },
   selected: { ja: '{{count}}件を選択中', en: '{{count}} jobs selected', one: '1 job selected' },
-  layingOut: { ja: 'ページを割り付け中', en: 'Laying out the pages' },
+  layingOut: { ja: 'ページを準備中', en: 'Laying out the pages' },
   mixed: {
-    ja: '宛先の違う案件が含まれています：{{names}}。表紙と目次に宛名は入りません。',
-    en: 'These jobs are for different recipients: {{names}}. The report as a whole is left unaddressed.',
+    ja: '宛先の違う案件が含まれているため、表紙と目次に宛名は入りません。',
+    en: 'These jobs are for different recipients, so the report as a whole is left unaddressed.',
   },
-  nameSeparator: { ja: '、', en: ', ' },
   locked: {
     title: { ja: 'ひと月分を1つのPDFに', en: 'A month’s jobs in one PDF' },
     hint: {

@@ -12,7 +12,7 @@ export const photos = {
   list: {
     select: { ja: '写真を整理', en: 'Organise' },
     captions: { ja: '説明を入力', en: 'Captions' },
-    none: { ja: '写真はまだありません', en: 'No photos yet' },
+    none: { ja: '未撮影', en: 'No photos yet' },
     shootFor: { ja: '{{section}}を撮影', en: 'Take photos for {{section}}' },
     importTo: { ja: '{{section}}に写真を取り込む', en: 'Import pictures to {{section}}' },
     matchAfters: {
@@ -97,7 +97,7 @@ export const photos = {
   markup: {
     title: { ja: '書き込み', en: 'Markup' },
     canvas: { ja: '書き込む写真', en: 'Photo to draw on' },
-    tool: { ja: '道具', en: 'Tool' },
+    tool: { ja: 'ツール', en: 'Tool' },
     undo: { ja: '元に戻す', en: 'Undo' },
     remove: { ja: 'この書き込みを消す', en: 'Remove this mark' },
     tools: {
@@ -124,10 +124,7 @@ export const photos = {
   chooser: {
     label: { ja: '写真', en: 'Photo' },
     none: { ja: '写真なし', en: 'No photo' },
-    empty: {
-      ja: 'この案件の写真を撮ると、ここで選べます。',
-      en: 'Once this job has photos, you can link one here.',
-    },
+    take: { ja: '写真を撮る', en: 'Take a photo' },
   },
   damaged: {
     short: { ja: '破損・消失', en: 'Missing or damaged' },

@@ -3,6 +3,11 @@ import type { Messages } from './define';
 export const polish = {
   title: { ja: 'AI清書', en: 'AI Polish' },
   button: { ja: 'AI清書', en: 'AI polish' },
+  purpose: { ja: 'メモを報告文に整えます', en: 'From rough notes to a report' },
+  whatIsSent: {
+    ja: '文章だけをAIに送り、丁寧な報告文に整えます。写真は送りません。',
+    en: 'Sends the text alone to an AI, which makes it polite and fixes typos.',
+  },
   balance: { ja: '残り{{count}}回', en: '{{count}} credits', one: '1 credit' },
   resultWaiting: { ja: '清書結果あり', en: 'Result ready' },
   start: { ja: '清書する（1クレジット）', en: 'Polish (1 credit)' },

@@ -14,7 +14,7 @@ export const settings = {
     businessNameExample: { ja: '例：有限会社 山田工務店', en: 'e.g. Yamada Builders Ltd.' },
     businessNameHint: {
       ja: '報告書では屋号の代わりに載ります。',
-      en: 'If given, reports name you by it.',
+      en: 'Printed on reports in place of the trade name.',
     },
     info: { ja: '所在地・連絡先', en: 'Company info' },
     infoExample: { ja: '住所、電話番号、許可番号など', en: 'Address, phone, licence number' },

@@ -25,7 +25,7 @@ export const store = {
     unlocked: { ja: '購入済み', en: 'Unlocked' },
     locked: { ja: '未購入', en: 'Locked' },
     cover: {
-      ja: '表紙と、ロゴ・会社情報入りのヘッダー',
+      ja: '表紙と、ロゴ・連絡先入りのヘッダー',
       en: 'Cover page, and a header with your logo and details',
     },
     layouts: {

@@ -18,6 +18,7 @@ export const templates = {
   sections: {
     edit: { ja: '区分を編集', en: 'Edit sections' },
     editHint: { ja: '追加・名前の変更・並べ替え', en: 'Add, rename and reorder' },
+    numbered: { ja: '区分{{number}}', en: 'Section {{number}}' },
     name: { ja: '区分{{number}}の名前', en: 'Name of section {{number}}' },
     nameExample: { ja: '例：屋上', en: 'e.g. Roof' },
     add: { ja: '区分を追加', en: 'Add section' },
@@ -26,7 +27,7 @@ export const templates = {
     remove: { ja: '区分{{number}}を削除', en: 'Remove section {{number}}' },
     phase: { ja: '区分{{number}}を撮るタイミング', en: 'When section {{number}} is shot' },
     help: {
-      ja: '「前」と「後」の写真は組にして並べられます。区分を削除しても、写真は別の区分に残ります。',
+      ja: '「前」と「後」の写真はペアにして並べられます。区分を削除しても、写真は別の区分に残ります。',
       en: 'Before and After photos can be paired. Removing a section moves its photos to another.',
     },
   },

@@ -23,7 +23,11 @@ export function isDiskFull(error: unknown): boolean {
 }
 
 /** What to show for anything thrown. A raw error never reaches the screen. */
-export function describeError(t: Translate, error: unknown): string {
+export function describeError(
+  t: Translate,
+  error: unknown,
+  otherwise: MessageKey = 'common.errors.unexpected',
+): string {
   if (isDiskFull(error)) return t('common.errors.diskFull');
-  return error instanceof AppError ? t(error.key, error.values) : t('common.errors.unexpected');
+  return error instanceof AppError ? t(error.key, error.values) : t(otherwise);
 }

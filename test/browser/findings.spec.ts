@@ -118,3 +118,21 @@ test('a signature needs a name and ink, outlives new text, and is put out of dat
   await expect(page.getByText('The report was changed after signing')).toBeVisible();
   expect(await printed()).toContain('changed after signing');
 });
+
+test('an issue is photographed without leaving its form', async ({ app, page }) => {
+  await app.open('/', { airplaneMode: true });
+  const [jobId] = (await app.loadJobs({ jobs: [{ templateId: 'inspection' }] })).jobIds;
+  await app.navigate(`/job/${jobId}`);
+
+  await button(page, 'Add issue').click();
+  await field(page, 'Description').fill('Cracked tile');
+  await button(page, 'Take a photo').click();
+  await button(page, 'Shutter').click();
+  await expect(page.getByRole('radio', { name: 'Defects, photo 1' })).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(page.getByText('1 open', { exact: true })).toBeVisible();
+
+  const { photos, issues } = await app.readJob(jobId!);
+  expect(photos).toMatchObject([{ section: 'defects' }]);
+  expect(issues).toMatchObject([{ description: 'Cracked tile', photoId: photos[0]!.id }]);
+});

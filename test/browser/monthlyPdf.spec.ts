@@ -37,7 +37,9 @@ test('the monthly PDF holds the ticked jobs of a period', async ({ app, page }) 
   await page.getByRole('checkbox', { name: 'Unticked House' }).click();
 
   await button('Create PDF').click();
-  await expect(page.getByText('different recipients: Sakura, Momiji')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'different recipients' })).toContainText(
+    /Sakura.+Momiji/,
+  );
   await button('Share').click();
   const { text } = await readPdf((await app.takeShared()).bytes);
   expect(text).toMatch(/First House.*Last House/s);

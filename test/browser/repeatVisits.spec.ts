@@ -68,6 +68,7 @@ test('a job’s sections become a template, and its property completes the next 
   await thumb.tap(/^Save as template/);
   await thumb.find('Template name', 'textbox').fill('Round');
   await thumb.tap('Save');
+  await expect(thumb.find('Preview PDF')).toBeVisible();
   await thumb.tap('Back');
 
   await thumb.tap('New job');

@@ -1,8 +1,10 @@
 import { expect, test } from '../support/app';
+import { Thumb } from '../support/Thumb';
 
 test('the first run ends in a trade name with its seal, and shows once', async ({ app, page }) => {
   await app.open('/', { skipFirstRun: false, airplaneMode: true });
-  await page.getByRole('button', { name: 'Next' }).click();
+  await new Thumb(page, app).drag(page.getByRole('heading'), [0.9, 0.5], [0.1, 0.5]);
+  await expect(page.getByRole('img', { name: 'Step 2 of 3' })).toBeVisible();
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('textbox', { name: 'Trade name' }).fill('山田工務');
   await expect(page.getByRole('img', { name: 'Seal of 山田工務' })).toBeVisible();

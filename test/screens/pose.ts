@@ -63,6 +63,8 @@ export const enlargeText = (page: Page) =>
       if (allowFontScaling === false) return 1;
       return maxFontSizeMultiplier ?? (fiber ? limitOf(fiber.return) : 2);
     }
+    // The server's pages follow the browser's own text size.
+    document.documentElement.style.fontSize = '200%';
     for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
       const fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       const scale = Math.min(2, limitOf(fiber));

@@ -23,7 +23,7 @@ const UNTROUBLED: Partial<Switches> = {
   freeBytes: 32e9,
 };
 
-/** Saves the screen at each width and, at its whole length, with text at 200%. What is wrong fails the test. */
+/** Saves the screen at each width, at its whole length, and with text at 200%. What is wrong fails the test. */
 async function photograph(page: Page, name: string) {
   const faults = new Set<string>();
   async function take(suffix: string, size: typeof PHONE) {
@@ -34,18 +34,24 @@ async function photograph(page: Page, name: string) {
       faults.add(`${suffix}: ${fault}`);
   }
 
+  const wholeLength = async () => ({
+    ...PHONE,
+    height: Math.min(TALLEST, PHONE.height + (await hiddenHeight(page))),
+  });
+
   for (const size of WINDOWS) await take(String(size.width), size);
   for (const fault of [...(await accessFaults(page)), ...(await rawTexts(page))]) faults.add(fault);
+
+  await page.setViewportSize(PHONE);
+  await settle(page, 120);
+  if ((await hiddenHeight(page)) > 0) await take('whole', await wholeLength());
 
   // Lists draw only the rows in view, and a row drawn later would not be enlarged.
   await page.setViewportSize({ ...PHONE, height: TALLEST });
   await settle(page, 120);
   await enlargeText(page);
   await page.setViewportSize(PHONE);
-  await take('large-text', {
-    ...PHONE,
-    height: Math.min(TALLEST, PHONE.height + (await hiddenHeight(page))),
-  });
+  await take('large-text', await wholeLength());
   await page.setViewportSize(PHONE);
   expect.soft([...faults], name).toEqual([]);
 }
@@ -87,7 +93,10 @@ for (const language of LANGUAGES) {
           await test.step(screen, async () => {
             await app.open('/about', UNTROUBLED);
             await page.getByRole('heading').first().waitFor();
-            if (state !== 'loading') await watchWork(page);
+            await watchWork(page);
+            // Start-up's own tidying must not meet the switches.
+            await settle(page, 120);
+            if (state === 'loading') await page.evaluate(() => delete window.workUnderWay);
             await app.set(shot.switches ?? {});
             await app.navigate(withIds(shot.path));
             await settle(page, 300);
@@ -130,10 +139,18 @@ for (const language of LANGUAGES) {
       await press(page, language, 'links.create');
       await press(page, language, 'links.copy');
       const url = await page.evaluate(() => navigator.clipboard.readText());
-      await page.goto(url);
-      await photograph(page, `${language}/shared-report-filled`);
-      await page.goto(url.replace(/.{4}$/, 'gone'));
-      await photograph(page, `${language}/shared-report-gone`);
+      const recipient = await page.context().newPage();
+      async function visit(address: string, state: string) {
+        await recipient.goto(address);
+        await photograph(recipient, `${language}/shared-report-${state}`);
+      }
+      await visit(url, 'filled');
+      await visit(url.slice(0, -4), 'unknown');
+      await press(page, language, 'links.revoke');
+      await press(page, language, 'links.revoke');
+      await page.getByText(translator(language)('links.intro.title')).waitFor();
+      await visit(url, 'gone');
+      await visit(new URL('/privacy', url).href, 'privacy');
     });
   });
 }

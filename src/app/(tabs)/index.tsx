@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { JobList } from '@/components/jobs/list/JobList';
-import { ShootFirstButton } from '@/components/jobs/list/ShootFirstButton';
 import { CompanySeal } from '@/components/settings/CompanySeal';
+import { AppMark } from '@/components/shell/AppMark';
 import { useCompany } from '@/hooks/useCompany';
 import { useT } from '@/hooks/useT';
 
@@ -15,7 +15,7 @@ export default function JobListScreen() {
     <Screen
       tab
       scroll={false}
-      leading={<CompanySeal size={46} />}
+      leading={company?.sealPath ? <CompanySeal size={46} /> : <AppMark size={46} />}
       title={company?.tradeName || t('common.appName')}
       subtitle={t('jobs.list.subtitle')}
       actions={
@@ -27,7 +27,6 @@ export default function JobListScreen() {
       }
     >
       <JobList />
-      <ShootFirstButton />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { CardSkeleton } from '@/components/common/CardSkeleton';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Icon } from '@/components/common/Icon';
 import { layout } from '@/components/common/layout';
+import { NameList } from '@/components/common/NameList';
 import { Notice } from '@/components/common/Notice';
 import { Txt } from '@/components/common/Txt';
 import { RescueFiles } from '@/components/storage/RescueFiles';
@@ -13,7 +14,6 @@ import { useBackup } from '@/hooks/useBackup';
 import { useLastBackupLabel } from '@/hooks/useLastBackupLabel';
 import { useT } from '@/hooks/useT';
 import { BackupFigures } from './BackupFigures';
-import { NameList } from './NameList';
 import { PartSaver } from './PartSaver';
 
 export function BackupCard() {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { NameList } from '@/components/common/NameList';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Sheet } from '@/components/common/Sheet';
@@ -12,7 +13,6 @@ import { describeJob } from '@/services/backup/names';
 import type { Tally } from '@/services/restore/inspectBackup';
 import type { RestorePlan } from '@/services/restore/planRestore';
 import { formatDateTime } from '@/utils/dates';
-import { NameList } from './NameList';
 
 interface RestoreSheetProps {
   inspection: RestorePlan;

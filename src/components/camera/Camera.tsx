@@ -17,7 +17,7 @@ import type { ViewfinderHandle, ViewfinderState } from '@/services/ports/views';
 import type { Size } from '@/types/document';
 import { CameraStage } from './CameraStage';
 import { CameraTopBar } from './CameraTopBar';
-import { CameraTrouble } from './CameraTrouble';
+import { CameraTroubleScreen } from './CameraTroubleScreen';
 import { Ghost } from './Ghost';
 import { MatchBar } from './MatchBar';
 import { SectionSelector } from './SectionSelector';
@@ -84,7 +84,7 @@ export function Camera({ job, firstSection }: { job: JobPhotos; firstSection?: s
       {/* The viewfinder stays laid out underneath, since it is what notices that permission has been given. */}
       {inTrouble && (
         <View style={StyleSheet.absoluteFill}>
-          <CameraTrouble
+          <CameraTroubleScreen
             state={state}
             jobId={job.jobId}
             section={plan.section}

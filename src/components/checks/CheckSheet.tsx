@@ -70,7 +70,15 @@ export function CheckSheet({ draft, onClose }: { draft: CheckDraft; onClose(): v
       <Controller
         control={control}
         name="photoId"
-        render={({ field }) => <PhotoChooser jobId={jobId} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PhotoChooser
+            jobId={jobId}
+            finding="check"
+            area={draft.area}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       {!!id && naming}
     </Sheet>

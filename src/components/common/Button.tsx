@@ -47,7 +47,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}
-      <Txt variant={stacked ? 'tag' : 'label'} color={ink} centered style={styles.label}>
+      <Txt
+        variant={stacked ? 'tag' : 'label'}
+        color={ink}
+        centered
+        maxFontSizeMultiplier={stacked ? 1.3 : 2}
+        style={styles.label}
+      >
         {label}
       </Txt>
     </Tappable>

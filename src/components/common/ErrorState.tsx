@@ -11,7 +11,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
       icon="alert-circle-outline"
       tone="red"
       title={t('common.cannotShow')}
-      hint={describeError(t, error)}
+      hint={describeError(t, error, 'common.cannotShowHint')}
     >
       {isAppError(error, 'common.errors.jobGone') ? (
         <Button label={t('common.toJobs')} variant="tinted" onPress={() => router.dismissTo('/')} />

@@ -22,7 +22,11 @@ interface ListRowProps {
 export function ListRow({ title, detail, icon, tone, badge, trailing, onPress }: ListRowProps) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={layout.fill}>
         <View style={layout.row}>
           <Txt variant="label" color={tone === 'red' ? palette.redInk : palette.ink} style={styles.title}>
@@ -49,5 +53,6 @@ export function ListRow({ title, detail, icon, tone, badge, trailing, onPress }:
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  icon: { alignSelf: 'flex-start', marginTop: 6 },
   title: { flexShrink: 1 },
 });

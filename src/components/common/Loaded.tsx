@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorState } from './ErrorState';
 
-interface LoadedProps<Data> {
+export interface LoadedProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch(): unknown };
   skeleton?: ReactNode;
   children(data: Data): ReactNode;

@@ -1,10 +1,9 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Toaster } from 'sonner-native';
-import { palette, textStyles } from '@/constants/theme';
+import { View } from 'react-native';
 import { useOverlayActions, useOverlayState } from '@/contexts/OverlayContext';
 import { Dialog } from './Dialog';
 import { layout } from './layout';
+import { Toasts } from './Toasts';
 
 /** Shows questions and toasts over its children. A sheet covers the whole app, so only the topmost does. */
 export function Overlays({ children }: { children: ReactNode }) {
@@ -25,21 +24,7 @@ export function Overlays({ children }: { children: ReactNode }) {
         {children}
       </View>
       {onTop && question && <Dialog {...question} />}
-      {onTop && (
-        <Toaster
-          // On iOS that overlay would keep VoiceOver from the whole app for as long as a toast shows.
-          fullWindowOverlay={false}
-          theme="light"
-          position="top-center"
-          offset={76}
-          visibleToasts={2}
-          toastOptions={{ titleStyle: styles.toastTitle }}
-        />
-      )}
+      {onTop && <Toasts />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toastTitle: { ...textStyles.label, color: palette.ink },
-});

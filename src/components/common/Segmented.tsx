@@ -11,7 +11,7 @@ interface SegmentedProps<Value> extends LabelledProps {
   onChange(value: Value): unknown;
 }
 
-/** Two or three short choices across the width. */
+/** A few short choices across the width. */
 export function Segmented<Value>({ options, value, onChange, ...labelled }: SegmentedProps<Value>) {
   const choose = (choice: Value) => {
     tick();
@@ -27,7 +27,7 @@ export function Segmented<Value>({ options, value, onChange, ...labelled }: Segm
               key={String(option.value)}
               role="radio"
               aria-checked={selected}
-              style={[styles.segment, selected && styles.selected]}
+              style={[styles.segment, { minWidth: `${90 / options.length}%` }, selected && styles.selected]}
               onPress={() => choose(option.value)}
             >
               <Txt variant="label" centered color={selected ? palette.steelInk : palette.mutedInk}>
@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.lg, backgroundColor: palette.line },
   segment: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants/theme';
 import { useOverlayState } from '@/contexts/OverlayContext';
@@ -24,12 +25,22 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered. To open a second one over it, render that inside it. */
+const RISING = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: 80 }] } },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} satisfies CSSAnimationProperties;
+
+/**
+ * A bottom sheet, open for as long as it is rendered. To open a second one over it, render that inside it.
+ * Never close both at once: iOS dismisses only the upper, and the lower then blocks every touch.
+ */
 export function Sheet({ title, dirty, onClose, footer, scroll = true, children }: SheetProps) {
   const t = useT();
   const askToDiscard = useAskToDiscard();
   const { question } = useOverlayState();
   const { top, bottom } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
   const close = async () => {
     if (question) question.answer(false);
     else if (!dirty || (await askToDiscard())) onClose();
@@ -51,7 +62,15 @@ export function Sheet({ title, dirty, onClose, footer, scroll = true, children }
               style={[layout.fill, { minHeight: top + space.lg }]}
               onPress={close}
             />
-            <View style={[layout.readable, styles.sheet, !scroll && styles.tall, { paddingBottom: bottom }]}>
+            <Animated.View
+              style={[
+                layout.readable,
+                styles.sheet,
+                !scroll && styles.tall,
+                { paddingBottom: bottom },
+                !reducedMotion && RISING,
+              ]}
+            >
               <View style={styles.header}>
                 <Txt variant="title" role="heading" style={layout.fill}>
                   {title}
@@ -64,7 +83,7 @@ export function Sheet({ title, dirty, onClose, footer, scroll = true, children }
                 <View style={layout.fill}>{children}</View>
               )}
               {footer && <View style={styles.footer}>{footer}</View>}
-            </View>
+            </Animated.View>
           </KeyboardAvoidingView>
         </Overlays>
       </GestureHandlerRootView>

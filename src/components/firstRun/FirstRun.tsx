@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
-import { IconTile } from '@/components/common/IconTile';
+import { FormScroll } from '@/components/common/FormScroll';
 import { layout } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
 import { CompanySeal } from '@/components/settings/CompanySeal';
@@ -15,11 +16,13 @@ import { useCompany } from '@/hooks/useCompany';
 import { useT } from '@/hooks/useT';
 import { useTradeNameDraft } from '@/hooks/useTradeNameDraft';
 import { savePreferences } from '@/services/preferences';
+import { SlidePicture } from './SlidePicture';
 import { StepDots } from './StepDots';
 
 const STEPS = ['shoot', 'send', 'seal'] as const;
-const ICONS = { shoot: 'camera-outline', send: 'paper-plane-outline' } as const;
-const PICTURE_SIZE = 128;
+const ICONS = { shoot: 'camera', send: 'paper-plane' } as const;
+const SEAL_SIZE = 128;
+const SWIPE_DISTANCE = 24;
 
 export function FirstRun() {
   const t = useT();
@@ -27,32 +30,42 @@ export function FirstRun() {
   const tradeName = useTradeNameDraft(useCompany().data?.tradeName ?? '');
   const finish = useAction((services) => savePreferences(services, { firstRunDone: true }));
   const step = STEPS[index] ?? 'seal';
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    // On the last slide, a drag selects text.
+    .enabled(step !== 'seal')
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => setIndex(Math.max(0, index - Math.sign(translationX))));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView style={[layout.fill, styles.column]}>
         <View style={[layout.row, styles.bar]}>
           <AppMark size={36} />
-          <Txt variant="heading" style={layout.fill}>
+          <Txt variant="heading" maxFontSizeMultiplier={1.2} style={layout.fill}>
             {t('common.appName')}
           </Txt>
           <Button label={t('firstRun.skip')} variant="plain" onPress={finish.run} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.slide}>
-          <View style={styles.picture}>
-            {step === 'seal' ? (
-              <CompanySeal size={PICTURE_SIZE} />
-            ) : (
-              <IconTile icon={ICONS[step]} size={PICTURE_SIZE} />
-            )}
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+          <View collapsable={false} style={layout.fill}>
+            <FormScroll contentContainerStyle={styles.slide}>
+              <View style={styles.picture}>
+                {step === 'seal' ? (
+                  <CompanySeal size={SEAL_SIZE} />
+                ) : (
+                  <SlidePicture icon={ICONS[step]} finished={step === 'send'} />
+                )}
+              </View>
+              <Txt variant="display" role="heading" centered>
+                {t(`firstRun.${step}.title`)}
+              </Txt>
+              <Txt color={palette.mutedInk} centered>
+                {t(`firstRun.${step}.text`)}
+              </Txt>
+              {step === 'seal' && <TradeNameField {...tradeName} />}
+            </FormScroll>
           </View>
-          <Txt variant="display" role="heading" centered>
-            {t(`firstRun.${step}.title`)}
-          </Txt>
-          <Txt color={palette.mutedInk} centered>
-            {t(`firstRun.${step}.text`)}
-          </Txt>
-          {step === 'seal' && <TradeNameField {...tradeName} />}
-        </ScrollView>
+        </GestureDetector>
         <View style={styles.bar}>
           <StepDots step={index + 1} total={STEPS.length} />
           {step === 'seal' ? (

@@ -48,27 +48,29 @@ export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
         />
       </Tappable>
       <Tappable style={styles.body} onPress={() => onOpen(entry)}>
-        <View style={styles.words}>
-          <Txt numberOfLines={3} color={resolved ? palette.muted : palette.ink}>
-            {issue.description}
-          </Txt>
-          {showJob && (
-            <Txt variant="label" color={palette.mutedInk} numberOfLines={1}>
-              {job.propertyName || jobTitle(job, locale)}
+        <View style={styles.subject}>
+          <View style={styles.words}>
+            <Txt numberOfLines={3} color={resolved ? palette.muted : palette.ink}>
+              {issue.description}
             </Txt>
-          )}
-          <View style={layout.wrap}>
-            {resolved ? (
-              <Pill label={t('issues.statuses.resolved')} tone="green" />
-            ) : (
-              <Pill label={priority} tone={PRIORITY_TONES[issue.priority]} dot />
+            {showJob && (
+              <Txt variant="label" color={palette.mutedInk} numberOfLines={1}>
+                {job.propertyName || jobTitle(job, locale)}
+              </Txt>
             )}
-            <Txt variant="tag" color={palette.muted}>
-              {formatDate(issue.resolvedAt ?? issue.createdAt, locale)}
-            </Txt>
           </View>
+          {photo && <PhotoThumb photo={photo} size={TOUCH_SIZE} />}
         </View>
-        {photo && <PhotoThumb photo={photo} size={56} />}
+        <View style={layout.wrap}>
+          {resolved ? (
+            <Pill label={t('issues.statuses.resolved')} tone="green" />
+          ) : (
+            <Pill label={priority} tone={PRIORITY_TONES[issue.priority]} dot />
+          )}
+          <Txt variant="tag" color={palette.muted}>
+            {formatDate(issue.resolvedAt ?? issue.createdAt, locale)}
+          </Txt>
+        </View>
       </Tappable>
     </View>
   );
@@ -77,6 +79,7 @@ export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -6 },
   toggle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingTop: 12 },
+  body: { flex: 1, gap: space.xs, paddingTop: 12 },
+  subject: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   words: { flex: 1, gap: space.xs },
 });

@@ -69,7 +69,9 @@ export function IssueSheet({ draft, renderJobLink, onClose }: IssueSheetProps) {
       <Controller
         control={control}
         name="photoId"
-        render={({ field }) => <PhotoChooser jobId={jobId} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PhotoChooser jobId={jobId} finding="issue" value={field.value} onChange={field.onChange} />
+        )}
       />
       <Controller
         control={control}

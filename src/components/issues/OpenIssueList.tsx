@@ -53,7 +53,7 @@ export function OpenIssueList({ entries }: { entries: IssueEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.md, paddingBottom: space.xl },
+  list: { flexGrow: 1, padding: space.md, paddingBottom: space.xl },
   card: {
     paddingLeft: 12,
     paddingRight: space.md,

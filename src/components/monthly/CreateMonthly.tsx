@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '@/components/common/Button';
+import { NameList } from '@/components/common/NameList';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Sheet } from '@/components/common/Sheet';
@@ -63,10 +64,9 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
           <PageList plan={planned.plan}>
             <UnreadablePhotos names={planned.plan.unreadablePhotos} />
             {planned.recipients.length > 0 && (
-              <Notice
-                tone="amber"
-                message={t('monthly.mixed', { names: planned.recipients.join(t('monthly.nameSeparator')) })}
-              />
+              <Notice tone="amber" message={t('monthly.mixed')}>
+                <NameList names={planned.recipients} />
+              </Notice>
             )}
           </PageList>
         </Sheet>

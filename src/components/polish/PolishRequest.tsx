@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Txt } from '@/components/common/Txt';
 import { palette, space } from '@/constants/theme';
@@ -7,7 +8,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { usePolishRequest } from '@/hooks/usePolish';
 import { useT } from '@/hooks/useT';
 import { draftError } from '@/services/polish/requestPolish';
-import { describeError } from '@/utils/errors';
+import { describeError, isAppError } from '@/utils/errors';
 import { PolishFrame } from './PolishFrame';
 import { SideBySide } from './SideBySide';
 
@@ -29,6 +30,13 @@ export function PolishRequest({ jobId, draft }: { jobId: string; draft: string }
       onPress={start}
     />
   );
+  if (isAppError(unsendable, 'polish.errors.empty')) {
+    return (
+      <PolishFrame footer={nextStep}>
+        <EmptyState icon="sparkles-outline" title={t('polish.purpose')} hint={t('polish.errors.empty')} />
+      </PolishFrame>
+    );
+  }
   return (
     <PolishFrame footer={nextStep}>
       {problem && <Notice tone="amber" message={describeError(t, problem)} />}

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { UnreadablePhotosOfJob } from '@/components/storage/UnreadablePhotos';
 import { WORKBOOK_MIME_TYPE } from '@/constants/documents';
 import { usePro } from '@/hooks/usePro';
+import { useSeePro } from '@/hooks/useSeePro';
 import { useSendReport } from '@/hooks/useSendReport';
 import { useT } from '@/hooks/useT';
 import { useTask } from '@/hooks/useTask';
@@ -21,7 +21,7 @@ type Export = (typeof EXPORTS)[number];
 export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void }) {
   const t = useT();
   const pro = usePro();
-  const router = useRouter();
+  const seePro = useSeePro();
   const send = useSendReport();
   // Loose photos are not the report, so sending them leaves the job a draft.
   const make = useTask(async (services, task, kind: Export): Promise<ReportFile> =>
@@ -37,7 +37,7 @@ export function ExportSheet({ jobId, onClose }: { jobId: string; onClose(): void
   async function choose(kind: Export) {
     if (kind !== 'photos' && !pro) {
       onClose();
-      return router.push('/store');
+      return seePro();
     }
     const file = await make.run(kind);
     if (file) await send(file);

@@ -1,5 +1,4 @@
-import { useRouter } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { tick } from '@/components/common/haptics';
 import { ProPill } from '@/components/common/ProPill';
 import { Tappable } from '@/components/common/Tappable';
@@ -7,13 +6,11 @@ import { Txt } from '@/components/common/Txt';
 import { palette, radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { usePro } from '@/hooks/usePro';
+import { useSeePro } from '@/hooks/useSeePro';
 import { useT } from '@/hooks/useT';
 import { layoutInForce, LAYOUTS, layouts } from '@/report/layouts';
 import type { Layout } from '@/types/job';
 import { LayoutPicture } from './LayoutPicture';
-
-/** Below this width, at normal text size, four names no longer fit in a row. */
-const FOUR_ACROSS_WIDTH = 350;
 
 interface LayoutPickerProps {
   value: Layout;
@@ -25,55 +22,60 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
   const t = useT();
   const { language } = useLocale();
   const pro = usePro();
-  const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < FOUR_ACROSS_WIDTH;
+  const seePro = useSeePro();
 
   function choose(layout: Layout) {
     tick();
     if (layoutInForce(layout, pro) === layout) onChange(layout);
-    else router.push('/store');
+    else seePro();
   }
   return (
-    <View role="radiogroup" aria-label={t('preview.layout')} style={styles.row}>
-      {LAYOUTS.map((layout) => (
-        <Tappable
-          key={layout}
-          role="radio"
-          aria-checked={layout === value}
-          style={[styles.choice, narrow && styles.twoAcross, layout === value && styles.chosen]}
-          onPress={() => choose(layout)}
-        >
-          <LayoutPicture {...layouts[layout].picture} />
-          <Txt variant="tag" centered color={layout === value ? palette.steelInk : palette.ink}>
-            {layouts[layout].name[language]}
-          </Txt>
-          {layouts[layout].needsPro && (
-            <View style={styles.badge}>
-              <ProPill />
-            </View>
-          )}
-        </Tappable>
-      ))}
+    <View role="radiogroup" aria-label={t('preview.layout')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {LAYOUTS.map((layout) => (
+          <Tappable
+            key={layout}
+            role="radio"
+            aria-checked={layout === value}
+            style={[styles.choice, !pro && styles.underBadge, layout === value && styles.chosen]}
+            onPress={() => choose(layout)}
+          >
+            <LayoutPicture {...layouts[layout].picture} />
+            <Txt variant="tag" centered color={layout === value ? palette.steelInk : palette.ink}>
+              {layouts[layout].name[language]}
+            </Txt>
+            {layouts[layout].needsPro && (
+              <View style={styles.badge}>
+                <ProPill />
+              </View>
+            )}
+          </Tappable>
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.md, paddingTop: space.sm },
+  row: { flexGrow: 1, gap: 6 },
   choice: {
     flexGrow: 1,
-    flexBasis: '20%',
+    minWidth: 84,
     alignItems: 'center',
     gap: space.xs,
-    paddingTop: space.md + 2,
-    paddingBottom: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.md,
     borderWidth: 1.5,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  twoAcross: { flexBasis: '45%' },
+  underBadge: { marginTop: 12, paddingTop: space.md + 2 },
   chosen: { borderColor: palette.steel, backgroundColor: palette.steelTint },
   badge: { position: 'absolute', top: -12 },
 });

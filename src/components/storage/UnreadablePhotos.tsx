@@ -1,4 +1,4 @@
-import { NameList } from '@/components/backup/NameList';
+import { NameList } from '@/components/common/NameList';
 import { Notice } from '@/components/common/Notice';
 import { useMeasured } from '@/hooks/useMeasured';
 import { useT } from '@/hooks/useT';

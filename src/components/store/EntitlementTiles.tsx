@@ -8,6 +8,7 @@ import { Txt } from '@/components/common/Txt';
 import { palette, space, type Tone } from '@/constants/theme';
 import { useCredits } from '@/hooks/useCredits';
 import { usePro } from '@/hooks/usePro';
+import { useSeePro } from '@/hooks/useSeePro';
 import { useT } from '@/hooks/useT';
 import { RestoreButton } from './RestoreButton';
 
@@ -16,16 +17,12 @@ interface TileProps {
   tone: Tone;
   label: string;
   value: string;
+  onPress(): void;
 }
 
-function Tile({ icon, tone, label, value }: TileProps) {
-  const router = useRouter();
+function Tile({ icon, tone, label, value, onPress }: TileProps) {
   return (
-    <Tappable
-      aria-label={`${label} ${value}`}
-      style={[cardSurface, styles.tile]}
-      onPress={() => router.push('/store')}
-    >
+    <Tappable aria-label={`${label} ${value}`} style={[cardSurface, styles.tile]} onPress={onPress}>
       <View style={styles.top}>
         <IconTile icon={icon} tone={tone} />
         <Icon name="chevron-forward" size={18} color={palette.muted} />
@@ -42,15 +39,24 @@ export function EntitlementTiles() {
   const t = useT();
   const credits = useCredits();
   const pro = usePro();
+  const router = useRouter();
+  const seePro = useSeePro();
   return (
     <View style={styles.block}>
       <View style={styles.tiles}>
-        <Tile icon="sparkles-outline" tone="steel" label={t('store.credits')} value={String(credits ?? '')} />
+        <Tile
+          icon="sparkles-outline"
+          tone="steel"
+          label={t('store.credits')}
+          value={String(credits ?? '')}
+          onPress={() => router.push('/store')}
+        />
         <Tile
           icon="ribbon-outline"
           tone={pro ? 'green' : 'amber'}
           label={t('common.pro')}
           value={t(pro ? 'store.pro.unlocked' : 'store.pro.locked')}
+          onPress={seePro}
         />
       </View>
       <RestoreButton />

@@ -1,11 +1,12 @@
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '@/components/common/ChipGroup';
+import { View } from 'react-native';
+import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/FormField';
 import { IconButton } from '@/components/common/IconButton';
 import { layout } from '@/components/common/layout';
+import { Segmented } from '@/components/common/Segmented';
+import { Txt } from '@/components/common/Txt';
 import { SECTION_LABEL_LIMIT } from '@/constants/jobs';
-import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import type { NamedSections } from '@/services/jobs/jobRules';
 import { PHASES } from '@/types/job';
@@ -23,28 +24,11 @@ export function SectionEditor({ control, index, count, onMove, onRemove }: Secti
   const { value, onChange } = useController({ control, name: `sections.${index}.phase` }).field;
   const place = { number: index + 1 };
   return (
-    <View style={styles.section}>
-      <View style={styles.nameRow}>
-        <View style={layout.fill}>
-          <FormField
-            control={control}
-            name={`sections.${index}.label`}
-            label={t('templates.sections.name', place)}
-            hideLabel
-            placeholder={t('templates.sections.nameExample')}
-            limit={SECTION_LABEL_LIMIT}
-            trailing={
-              count > 1 && (
-                <IconButton
-                  icon="trash-outline"
-                  variant="plain"
-                  label={t('templates.sections.remove', place)}
-                  onPress={onRemove}
-                />
-              )
-            }
-          />
-        </View>
+    <Card>
+      <View style={layout.row}>
+        <Txt variant="heading" style={layout.fill}>
+          {t('templates.sections.numbered', place)}
+        </Txt>
         <IconButton
           icon="arrow-up"
           label={t('templates.sections.moveUp', place)}
@@ -58,18 +42,31 @@ export function SectionEditor({ control, index, count, onMove, onRemove }: Secti
           onPress={() => onMove(index + 1)}
         />
       </View>
-      <ChipGroup
+      <FormField
+        control={control}
+        name={`sections.${index}.label`}
+        label={t('templates.sections.name', place)}
+        hideLabel
+        placeholder={t('templates.sections.nameExample')}
+        limit={SECTION_LABEL_LIMIT}
+        trailing={
+          count > 1 && (
+            <IconButton
+              icon="trash-outline"
+              variant="plain"
+              label={t('templates.sections.remove', place)}
+              onPress={onRemove}
+            />
+          )
+        }
+      />
+      <Segmented
         label={t('templates.sections.phase', place)}
         hideLabel
         options={PHASES.map((phase) => ({ value: phase, label: t(`templates.phases.${phase}`) }))}
         value={value}
         onChange={onChange}
       />
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.line },
-  nameRow: { flexDirection: 'row', gap: space.xs },
-});

@@ -6,8 +6,8 @@ export const inspection: BuiltInTemplate = {
   name: { ja: '点検', en: 'Inspection' },
   sections: [
     { key: 'overview', phase: 'none', label: { ja: '外観・全景', en: 'Overview' } },
-    { key: 'inspected', phase: 'none', label: { ja: '点検箇所', en: 'Points inspected' } },
-    { key: 'defects', phase: 'none', label: { ja: '不具合箇所', en: 'Defects' } },
+    { key: 'inspected', phase: 'none', label: { ja: '点検箇所', en: 'Points inspected' }, holds: 'check' },
+    { key: 'defects', phase: 'none', label: { ja: '不具合箇所', en: 'Defects' }, holds: 'issue' },
   ],
   checks: [
     {

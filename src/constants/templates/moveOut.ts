@@ -9,7 +9,7 @@ export const moveOut: BuiltInTemplate = {
   sections: [
     { key: 'at-move-out', phase: 'before', label: { ja: '退去時', en: 'At move-out' } },
     { key: 'restored', phase: 'after', label: { ja: '原状回復後', en: 'Restored' } },
-    { key: 'damage', phase: 'none', label: { ja: '傷・破損', en: 'Damage' } },
+    { key: 'damage', phase: 'none', label: { ja: '傷・破損', en: 'Damage' }, holds: 'issue' },
     { key: 'keys-and-meters', phase: 'none', label: { ja: '鍵・メーター', en: 'Keys and meters' } },
   ],
   checks: [

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardSkeleton } from '@/components/common/CardSkeleton';
@@ -16,6 +17,7 @@ import { useT } from '@/hooks/useT';
 export default function ShareLinkScreen() {
   const t = useT();
   const jobId = useJobId();
+  const router = useRouter();
   const online = useOnline();
   const job = useJob(jobId);
   const links = useLinks(jobId);
@@ -47,7 +49,15 @@ export default function ShareLinkScreen() {
   return (
     <Screen {...header} footer={createButton}>
       {!!newLink.error && <Notice tone="red" message={newLink.error} />}
-      {!online && <Notice tone="amber" icon="cloud-offline" message={t('links.errors.offline')} />}
+      {!online && (
+        <Notice tone="amber" icon="cloud-offline" message={t('links.errors.offline')}>
+          <Button
+            label={t('links.sendPdfInstead')}
+            icon="document-text-outline"
+            onPress={() => router.replace(`/job/${jobId}/preview`)}
+          />
+        </Notice>
+      )}
       <UnreadablePhotosOfJob jobId={jobId} />
       <Loaded query={links} skeleton={<CardSkeleton count={1} />}>
         {(live) => <LinkList links={live} />}

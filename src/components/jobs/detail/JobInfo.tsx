@@ -30,21 +30,26 @@ export function JobInfo({ jobId }: { jobId: string }) {
   const isOver = job.status === 'sent' || dayjs(job.createdAt).isBefore(now(), 'day');
   return (
     <Card>
-      <View style={styles.top}>
-        <View style={styles.naming}>
-          <View style={layout.wrap}>
-            <StatusPill status={job.status} />
-            {job.sentAt !== null && (
-              <Txt variant="tag" color={palette.muted}>
-                {formatDateTime(job.sentAt, locale)}
-              </Txt>
-            )}
-          </View>
-          <Txt variant="heading">{jobTitle(job, locale)}</Txt>
+      <View style={layout.row}>
+        <View style={[layout.fill, layout.wrap]}>
+          <StatusPill status={job.status} />
+          {job.sentAt !== null && (
+            <Txt variant="tag" color={palette.muted}>
+              {formatDateTime(job.sentAt, locale)}
+            </Txt>
+          )}
         </View>
-        <IconButton icon="pencil" label={t('jobs.form.editTitle')} onPress={edit} />
+        <Button
+          label={t('common.edit')}
+          aria-label={t('jobs.form.editTitle')}
+          icon="create-outline"
+          variant="plain"
+          style={styles.edit}
+          onPress={edit}
+        />
       </View>
       <View style={styles.facts}>
+        <Txt variant="heading">{jobTitle(job, locale)}</Txt>
         <Fact icon="business-outline" text={job.propertyName} />
         <Fact icon="location-outline" text={job.address} />
         <Fact icon="mail-outline" text={job.addressee} />
@@ -79,7 +84,6 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', gap: space.sm },
-  naming: { flex: 1, gap: space.xs },
+  edit: { margin: -12 },
   facts: { gap: 6 },
 });

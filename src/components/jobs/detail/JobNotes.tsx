@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
+import { Txt } from '@/components/common/Txt';
 import { PhraseChips } from '@/components/phrases/PhraseChips';
 import { PolishButton } from '@/components/polish/PolishButton';
+import { palette } from '@/constants/theme';
 import { useJob } from '@/hooks/useJob';
 import { useJobNotes } from '@/hooks/useJobNotes';
 import { useT } from '@/hooks/useT';
@@ -29,6 +31,9 @@ function NotesCard({ job }: { job: Job }) {
       />
       <PhraseChips jobId={job.id} kind="sentence" onPick={addSentence} />
       <PolishButton jobId={job.id} beforeOpen={flush} />
+      <Txt variant="detail" color={palette.muted}>
+        {t('polish.whatIsSent')}
+      </Txt>
       {job.finalText !== null && (
         <Button
           label={t('jobs.notes.backToDraft')}

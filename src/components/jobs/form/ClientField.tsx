@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipGroup } from '@/components/common/ChipGroup';
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { CLIENT_CHIPS } from '@/constants/jobs';
 import { useClients } from '@/hooks/useClients';
 import { usePro } from '@/hooks/usePro';
+import { useSeePro } from '@/hooks/useSeePro';
 import { useT } from '@/hooks/useT';
 import { useTemplates } from '@/hooks/useTemplates';
 import { clientDefaults } from '@/services/jobs/jobChanges';
@@ -16,7 +16,7 @@ import { useJobFields } from './useJobFields';
 /** Choosing a client fills in its addressee and template here. Its layout and cover follow on saving. */
 export function ClientField() {
   const t = useT();
-  const router = useRouter();
+  const seePro = useSeePro();
   const pro = usePro();
   const templates = useTemplates();
   const { data: clients = [] } = useClients();
@@ -43,7 +43,7 @@ export function ClientField() {
         title={label}
         badge={<ProPill />}
         detail={t('jobs.form.clientHint')}
-        onPress={() => router.push('/store')}
+        onPress={seePro}
       />
     );
   }

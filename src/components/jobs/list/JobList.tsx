@@ -14,7 +14,7 @@ import { JOB_STATUSES } from '@/types/job';
 import { JOB_PICTURE_SIZE, JobCard } from './JobCard';
 import { JobSearchField } from './JobSearchField';
 import { NoMatches } from './NoMatches';
-import { SHOOT_FIRST_CLEARANCE } from './ShootFirstButton';
+import { SHOOT_FIRST_CLEARANCE, ShootFirstButton } from './ShootFirstButton';
 
 const renderJob = ({ item }: { item: JobSummary }) => <JobCard job={item} />;
 const idOf = (job: JobSummary) => job.id;
@@ -32,14 +32,12 @@ export function JobList() {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
-  if (hasNoJobs) {
-    return (
-      <ScrollView contentContainerStyle={styles.welcome}>
-        <EmptyState icon="briefcase-outline" title={t('jobs.list.empty')} hint={t('jobs.list.emptyHint')} />
-      </ScrollView>
-    );
-  }
-  return (
+  const welcome = (
+    <ScrollView contentContainerStyle={styles.welcome}>
+      <EmptyState icon="briefcase-outline" title={t('jobs.list.empty')} hint={t('jobs.list.emptyHint')} />
+    </ScrollView>
+  );
+  const jobs = (
     <>
       <View style={styles.search}>
         <JobSearchField value={filter.search} onChange={searchFor} />
@@ -74,6 +72,12 @@ export function JobList() {
           </View>
         }
       />
+    </>
+  );
+  return (
+    <>
+      {hasNoJobs ? welcome : jobs}
+      {!query.error && <ShootFirstButton />}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/components/common/layout';
-import { Txt } from '@/components/common/Txt';
 import { palette, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
+import { layout } from './layout';
+import { Txt } from './Txt';
 
 const SHOWN = 5;
 
@@ -10,7 +10,7 @@ export function NameList({ names }: { names: string[] }) {
   const t = useT();
   if (names.length === 0) return null;
   const lines = names.slice(0, SHOWN);
-  if (names.length > SHOWN) lines.push(t('backup.andMore', { count: names.length - SHOWN }));
+  if (names.length > SHOWN) lines.push(t('common.andMore', { count: names.length - SHOWN }));
   return (
     <View role="list" style={styles.list}>
       {lines.map((line, index) => (

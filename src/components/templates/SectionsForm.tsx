@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { layout } from '@/components/common/layout';
-import { Sheet } from '@/components/common/Sheet';
+import { Screen } from '@/components/common/Screen';
 import { Txt } from '@/components/common/Txt';
 import { palette } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSaveSections } from '@/hooks/useJobForms';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
@@ -15,8 +15,9 @@ import { sectionRules, type NamedSections } from '@/services/jobs/jobRules';
 import type { Job } from '@/types/job';
 import { SectionEditor } from './SectionEditor';
 
-export function SectionsSheet({ job, onClose }: { job: Job; onClose(): void }) {
+export function SectionsForm({ job }: { job: Job }) {
   const t = useT();
+  const goBack = useGoBack();
   const { language } = useLocale();
   const { newId } = useServices();
   const { control, handleSubmit, formState } = useForm<NamedSections>({
@@ -27,25 +28,17 @@ export function SectionsSheet({ job, onClose }: { job: Job; onClose(): void }) {
   });
   const { fields, append, move, remove } = useFieldArray({ control, name: 'sections' });
   const save = useSaveSections(job.id);
-  const submit = handleSubmit(async (named) => (await save.run(named)) && onClose());
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const submit = handleSubmit(async (named) => {
+    if (!(await save.run(named))) return;
+    allowLeaving();
+    goBack();
+  });
 
   return (
-    <Sheet
+    <Screen
       title={t('templates.sections.edit')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <View style={layout.row}>
-          <Button
-            label={t('templates.sections.add')}
-            icon="add"
-            variant="tinted"
-            style={layout.fill}
-            onPress={() => append({ label: '', key: newId(), phase: 'none' })}
-          />
-          <Button label={t('common.save')} busy={save.busy} style={layout.fill} onPress={submit} />
-        </View>
-      }
+      footer={<Button label={t('common.save')} busy={save.busy} onPress={submit} />}
     >
       <Txt variant="detail" color={palette.muted}>
         {t('templates.sections.help')}
@@ -60,6 +53,12 @@ export function SectionsSheet({ job, onClose }: { job: Job; onClose(): void }) {
           onRemove={() => remove(index)}
         />
       ))}
-    </Sheet>
+      <Button
+        label={t('templates.sections.add')}
+        icon="add"
+        variant="tinted"
+        onPress={() => append({ label: '', key: newId(), phase: 'none' })}
+      />
+    </Screen>
   );
 }
