@@ -1,4 +1,5 @@
-import { useRouter } from 'expo-router';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { toast } from 'sonner-native';
 import { deleteJob } from '@/services/jobs/deleteJob';
 import { repeatVisit } from '@/services/jobs/repeatVisit';
@@ -6,17 +7,29 @@ import { shootFirst } from '@/services/jobs/shootFirst';
 import { useAction } from './useAction';
 import { useAsk } from './useAsk';
 import { useGoBack } from './useGoBack';
+import { useShowError } from './useShowError';
 import { useT } from './useT';
 
 const WARNING_TIME_MS = 8000;
 
 export function useShootFirst() {
   const router = useRouter();
+  const showError = useShowError();
+  const onReturn = useRef<(signal: AbortSignal) => Promise<void>>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const onList = new AbortController();
+      onReturn.current?.(onList.signal).catch(showError);
+      onReturn.current = null;
+      return () => onList.abort();
+    }, [showError]),
+  );
   return useAction(async (services) => {
-    const { id } = await shootFirst(services);
+    const { job, dropIfBlank } = await shootFirst(services);
+    onReturn.current = dropIfBlank;
     // The job goes under the camera, so that closing the camera leads to it.
-    router.push(`/job/${id}`);
-    router.push(`/job/${id}/camera`);
+    router.push(`/job/${job.id}`);
+    router.push(`/job/${job.id}/camera`);
   });
 }
 

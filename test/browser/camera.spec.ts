@@ -115,3 +115,17 @@ test('the walk through the befores can skip one, jump to one, and stop', async (
     .poll(async () => (await thumb.photos()).slice(3).map(({ beforePhotoId }) => beforePhotoId))
     .toEqual([kitchen!.id, hall!.id, null]);
 });
+
+test('Shoot first leaves no job behind unless something went into it', async ({ app, page }) => {
+  const thumb = new Thumb(page, app);
+  await app.open();
+  for (const name of ['Shoot first', 'Done', 'Back']) await thumb.tap(name);
+  await expect(page.getByText('No jobs yet — tap New job')).toBeVisible();
+
+  for (const name of ['Shoot first', 'Shutter', 'Done']) await thumb.tap(name);
+  await expect(thumb.find('Preview PDF')).toBeVisible();
+  await thumb.tap('Back');
+  await expect(thumb.find(/No property yet/).locator('img')).toBeVisible();
+  await app.restart();
+  await expect(thumb.find(/No property yet/)).toHaveCount(1);
+});

@@ -60,12 +60,12 @@ describe('details', () => {
 
 test('shooting first uses the template last chosen', async () => {
   const services = testServices();
-  expect((await shootFirst(services)).templateId).toBe('before-after');
+  expect((await shootFirst(services)).job.templateId).toBe('before-after');
   await createJob(services, { templateId: 'repair' });
-  const job = await shootFirst(services);
+  const { job } = await shootFirst(services);
   expect(job.templateId).toBe('repair');
   await updateJob(services, job.id, { templateId: 'cleaning' });
-  expect((await shootFirst(services)).templateId).toBe('cleaning');
+  expect((await shootFirst(services)).job.templateId).toBe('cleaning');
 });
 
 describe('changing the template', () => {

@@ -47,7 +47,7 @@ test('replacing or deleting it never alters a job, which can still be repeated',
   await deleteOwnTemplate(services, template.id);
   expect(await loadJobRecord(services, job.id)).toEqual(before);
   expect(await repeatVisit(services, job.id)).toMatchObject({ templateName: 'Tank', sections });
-  expect((await shootFirst(services)).templateId).toBe('before-after');
+  expect((await shootFirst(services)).job.templateId).toBe('before-after');
 });
 
 test.each([
@@ -57,6 +57,6 @@ test.each([
   ['あ'.repeat(31), 'common.errors.tooLong'],
 ])('the name “%s” is refused', async (name, key) => {
   const services = testServices();
-  const { id } = await shootFirst(services);
+  const { id } = (await shootFirst(services)).job;
   await expect(saveAsTemplate(services, id, name)).rejects.toMatchObject({ key });
 });
