@@ -31,7 +31,13 @@ function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
       ...preset.transform,
       [SCRIPTS]: [
         babelJest,
-        { ...babelOptions, plugins: [require.resolve('./test/phone/requireContextPlugin')] },
+        {
+          caller: { ...babelOptions.caller, engine: 'hermes' },
+          configFile: false,
+          // Reanimated's mock runs no worklets.
+          presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+          plugins: [require.resolve('./test/phone/requireContextPlugin')],
+        },
       ],
       '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
