@@ -5,7 +5,7 @@ import { CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { Dialog } from '@/components/common/Dialog';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Stage } from '@/components/photos/Stage';
