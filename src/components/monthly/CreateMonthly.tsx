@@ -32,18 +32,12 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
     return { plan, jobIds, recipients: await mixedRecipients(services, jobs) };
   });
   const problem = jobCountProblem(jobs.length);
-  const close = () => setPlanned(undefined);
-  async function create() {
-    close();
-    const result = await planning.run();
-    if (result) setPlanned(result);
+  const create = async () => setPlanned(await planning.run());
+  function close() {
+    planning.cancel();
+    setPlanned(undefined);
   }
 
-  if (planning.busy) {
-    return (
-      <ProgressBar label={t('monthly.layingOut')} fraction={planning.fraction} onCancel={planning.cancel} />
-    );
-  }
   return (
     <>
       {!!planning.error && <Notice tone="red" message={planning.error} />}
@@ -53,13 +47,25 @@ export function CreateMonthly({ filter: { from, to }, jobs }: { filter: MonthlyF
           message={jobs.length === 0 ? t('monthly.noneTicked') : describeError(t, problem)}
         />
       )}
-      <Button label={t('monthly.create')} icon="documents-outline" disabled={!!problem} onPress={create} />
+      {planning.busy ? (
+        <ProgressBar label={t('monthly.layingOut')} fraction={planning.fraction} onCancel={close} />
+      ) : (
+        <Button label={t('monthly.create')} icon="documents-outline" disabled={!!problem} onPress={create} />
+      )}
       {planned && (
         <Sheet
           scroll={false}
           title={t('preview.title')}
           onClose={close}
-          footer={<SendBar plan={planned.plan} jobIds={planned.jobIds} onCancel={close} onReplan={create} />}
+          footer={
+            <SendBar
+              plan={planned.plan}
+              jobIds={planned.jobIds}
+              outdated={planning.busy}
+              onCancel={close}
+              onReplan={create}
+            />
+          }
         >
           <PageList plan={planned.plan}>
             <UnreadablePhotos names={planned.plan.unreadablePhotos} />
