@@ -8,6 +8,7 @@ import type { JobsFile } from '../samples/jobsFile';
 import { loadJobsFile } from '../samples/loadJobsFile';
 import { bytesOf, fetchBlob } from './blobStore';
 import { aimCamera, photographScene } from './cameraPictures';
+import { setFontScale } from './fontScale';
 import { scheduleWipe } from './install';
 import type { BrowserServices } from './services';
 import { sharedItems } from './shareSheet';
@@ -18,6 +19,7 @@ export function createControls(services: BrowserServices) {
   return {
     services,
     setSwitches,
+    setFontScale,
     scheduleWipe,
     navigate: (path: string) => router.push(path),
     setPreferences: (changes: Partial<Preferences>) => savePreferences(services, changes),

@@ -4,7 +4,7 @@ import { WORDS } from './words';
 
 // Japanese is given as the phrases between which a line may break.
 const GONE = {
-  title: { ja: ['この報告書は', '公開を終了しました。'], en: 'This report is no longer available.' },
+  title: { ja: ['この報告書は', '公開を', '終了しました。'], en: 'This report is no longer available.' },
   hint: {
     ja: ['お手数ですが、', '報告書の担当者に', '新しいリンクを', 'ご依頼ください。'],
     en: 'Ask the sender for a new link.',

@@ -46,6 +46,7 @@ async function photograph(page: Page, name: string) {
   await settle(page, 120);
   if ((await hiddenHeight(page)) > 0) await take('whole', await wholeLength());
 
+  await page.evaluate(() => window.tsuzuri?.setFontScale(2));
   // Lists draw only the rows in view, and a row drawn later would not be enlarged.
   await page.setViewportSize({ ...PHONE, height: TALLEST });
   await settle(page, 120);

@@ -1,7 +1,7 @@
 import type { MessageKey } from '@/locales';
 import type { Switches } from '../../dev/browser/switches';
 
-export interface Shot {
+interface Shot {
   /** `:signed`, `:inspection` and `:bare` stand for a sample job's route, and `:photo` for a photo's id. */
   path: string;
   switches?: Partial<Switches>;

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '@/components/common/layout';
 import { Stage } from '@/components/photos/Stage';
+import { palette } from '@/constants/theme';
 
 const TALLEST_SENSOR = 4 / 3;
 
@@ -18,5 +19,5 @@ export function CameraStage(stage: ComponentProps<typeof Stage>) {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, justifyContent: 'center' },
+  room: { flex: 1, justifyContent: 'center', backgroundColor: palette.darkroom },
 });

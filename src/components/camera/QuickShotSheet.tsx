@@ -5,7 +5,6 @@ import { thump } from '@/components/common/haptics';
 import { IconButton } from '@/components/common/IconButton';
 import { layout } from '@/components/common/layout';
 import { Sheet } from '@/components/common/Sheet';
-import { Stage } from '@/components/photos/Stage';
 import { palette } from '@/constants/theme';
 import { useServices, useViews } from '@/contexts/ServicesContext';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,6 +13,7 @@ import { useT } from '@/hooks/useT';
 import { sectionLabel } from '@/report/jobLabels';
 import type { ViewfinderHandle, ViewfinderState } from '@/services/ports/views';
 import type { Section } from '@/types/job';
+import { CameraStage } from './CameraStage';
 import { CameraTrouble } from './CameraTrouble';
 import { ZoomControl } from './ZoomControl';
 
@@ -73,7 +73,7 @@ export function QuickShotSheet({ jobId, section, area, onShot, onClose }: QuickS
       onClose={() => shutter.exposing || onClose()}
       footer={!inTrouble && controls}
     >
-      <Stage>
+      <CameraStage>
         {() => (
           <>
             {state !== 'unavailable' && (
@@ -82,7 +82,7 @@ export function QuickShotSheet({ jobId, section, area, onShot, onClose }: QuickS
             {!inTrouble && <ZoomControl zoom={zoom} onChange={setZoom} />}
           </>
         )}
-      </Stage>
+      </CameraStage>
       {inTrouble && (
         <ScrollView style={styles.cover}>
           <CameraTrouble state={state} onRetry={() => setState('starting')} />

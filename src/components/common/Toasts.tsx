@@ -24,6 +24,6 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  toast: { backgroundColor: palette.darkroomControl },
+  toast: { width: '92%', maxWidth: 480, alignSelf: 'center', backgroundColor: palette.darkroomControl },
   title: { ...textStyles.label, color: palette.onSolid },
 });

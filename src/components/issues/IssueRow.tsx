@@ -79,7 +79,8 @@ export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -6 },
   toggle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, gap: space.xs, paddingTop: 12 },
+  // The priority shows first, and is read out last.
+  body: { flex: 1, flexDirection: 'column-reverse', gap: space.xs, paddingTop: 12 },
   subject: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   words: { flex: 1, gap: space.xs },
 });

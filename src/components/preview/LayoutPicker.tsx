@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tick } from '@/components/common/haptics';
 import { ProPill } from '@/components/common/ProPill';
 import { Tappable } from '@/components/common/Tappable';
@@ -12,6 +12,9 @@ import { layoutInForce, LAYOUTS, layouts } from '@/report/layouts';
 import type { Layout } from '@/types/job';
 import { LayoutPicture } from './LayoutPicture';
 
+/** Four fit the narrowest phone, at normal text size. Any more scroll. */
+const CHOICE_WIDTH = 69;
+
 interface LayoutPickerProps {
   value: Layout;
   onChange(layout: Layout): unknown;
@@ -23,6 +26,7 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
   const { language } = useLocale();
   const pro = usePro();
   const seePro = useSeePro();
+  const width = CHOICE_WIDTH * useWindowDimensions().fontScale;
 
   function choose(layout: Layout) {
     tick();
@@ -42,7 +46,7 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
             key={layout}
             role="radio"
             aria-checked={layout === value}
-            style={[styles.choice, !pro && styles.underBadge, layout === value && styles.chosen]}
+            style={[styles.choice, { width }, !pro && styles.underBadge, layout === value && styles.chosen]}
             onPress={() => choose(layout)}
           >
             <LayoutPicture {...layouts[layout].picture} />
@@ -62,13 +66,11 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, gap: 6 },
+  row: { flexGrow: 1, gap: space.xs },
   choice: {
     flexGrow: 1,
-    minWidth: 84,
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
     borderRadius: radius.md,
     borderWidth: 1.5,
