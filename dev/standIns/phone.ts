@@ -62,6 +62,7 @@ export function createPhone() {
     isOnline: async () => online,
     onChange(listener) {
       listeners.add(listener);
+      listener(online);
       return () => void listeners.delete(listener);
     },
   };

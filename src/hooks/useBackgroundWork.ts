@@ -12,7 +12,6 @@ export function useBackgroundWork() {
   useEffect(() => {
     const catchUp = () => void catchUpWithServer(services);
     recover(services).catch((error: unknown) => showError(error));
-    catchUp();
     const stopWatchingNetwork = services.network.onChange((online) => online && catchUp());
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     return () => {

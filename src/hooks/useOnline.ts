@@ -4,9 +4,6 @@ import { useServices } from '@/contexts/ServicesContext';
 export function useOnline() {
   const { network } = useServices();
   const [online, setOnline] = useState(true);
-  useEffect(() => {
-    void network.isOnline().then(setOnline);
-    return network.onChange(setOnline);
-  }, [network]);
+  useEffect(() => network.onChange(setOnline), [network]);
   return online;
 }

@@ -23,6 +23,7 @@ export interface Locator {
 
 export interface Network {
   isOnline(): Promise<boolean>;
+  /** The listener is first told how things stand. */
   onChange(listener: (online: boolean) => void): () => void;
 }
 
