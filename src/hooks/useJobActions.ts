@@ -7,10 +7,8 @@ import { shootFirst } from '@/services/jobs/shootFirst';
 import { useAction } from './useAction';
 import { useAsk } from './useAsk';
 import { useGoBack } from './useGoBack';
-import { useShowError } from './useShowError';
+import { READING_TIME_MS, useShowError } from './useShowError';
 import { useT } from './useT';
-
-const WARNING_TIME_MS = 8000;
 
 export function useShootFirst() {
   const router = useRouter();
@@ -57,7 +55,7 @@ export function useDeleteJob(jobId: string) {
     if (!confirmed) return;
     goBack();
     const { linksStayLive } = await deleteJob(services, jobId);
-    if (linksStayLive) toast.warning(t('links.revokeQueued'), { duration: WARNING_TIME_MS });
+    if (linksStayLive) toast.warning(t('links.revokeQueued'), { duration: READING_TIME_MS });
     else toast.success(t('jobs.delete.done'));
   });
 }

@@ -4,7 +4,8 @@ import { describeError } from '@/utils/errors';
 import { isCancelled } from '@/utils/tasks';
 import { useT } from './useT';
 
-const READING_TIME_MS = 7000;
+/** For a toast that has to be read or answered, not just noticed. */
+export const READING_TIME_MS = 8000;
 
 export function useShowError() {
   const t = useT();

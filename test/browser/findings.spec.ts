@@ -56,7 +56,7 @@ test('an earlier visit’s issue is listed once, and can be resolved on the next
   const toggle = page.getByRole('checkbox', { name: 'Resolved: Dead bulb' });
   await toggle.click();
   await expect(toggle).toBeHidden();
-  await page.getByText('Undo').click();
+  await button(page, 'Undo').click();
 
   await page.getByRole('button', { name: 'Dead bulb' }).click();
   await field(page, 'Description').fill(' ');

@@ -55,3 +55,14 @@ export const spilledTexts = (page: Page) =>
         })
         .map((text) => `off screen: ${text.textContent}`);
     });
+
+/** axe passes over what can be pressed but has no role. */
+export const rolelessControls = (page: Page) =>
+  page
+    .locator('div[tabindex="0"]:not([role])')
+    .filter({ visible: true })
+    .evaluateAll((views) =>
+      views
+        .filter((view) => getComputedStyle(view).cursor === 'pointer')
+        .map((view) => `no role: ${view.textContent}`),
+    );

@@ -6,7 +6,7 @@ import { sampleJobs } from '../../dev/scenes/sampleJobs';
 import { expect, test } from '../support/app';
 import type { AppDriver } from '../support/AppDriver';
 import { chooseBackup } from '../support/chooseBackup';
-import { accessFaults, rawTexts, smallTargets, spilledTexts } from './inspect';
+import { accessFaults, rawTexts, rolelessControls, smallTargets, spilledTexts } from './inspect';
 import { enlargeText, hiddenHeight, settle, watchWork } from './pose';
 import { SHOTS } from './shots';
 
@@ -40,7 +40,12 @@ async function photograph(page: Page, name: string) {
   });
 
   for (const size of WINDOWS) await take(String(size.width), size);
-  for (const fault of [...(await accessFaults(page)), ...(await rawTexts(page))]) faults.add(fault);
+  for (const fault of [
+    ...(await accessFaults(page)),
+    ...(await rolelessControls(page)),
+    ...(await rawTexts(page)),
+  ])
+    faults.add(fault);
 
   await page.setViewportSize(PHONE);
   await settle(page, 120);

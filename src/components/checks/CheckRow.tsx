@@ -6,11 +6,11 @@ import { Pill } from '@/components/common/Pill';
 import { Tappable } from '@/components/common/Tappable';
 import { Txt } from '@/components/common/Txt';
 import { palette, space, TOUCH_SIZE } from '@/constants/theme';
-import { useMarkChecks } from '@/hooks/useChecks';
 import { useT } from '@/hooks/useT';
 import { checkName, needsAttention } from '@/services/checks/issueFromCheck';
 import type { CheckItem } from '@/types/findings';
 import { ResultButtons } from './ResultButtons';
+import { useMarkChecks } from './useMarkChecks';
 
 interface CheckRowProps {
   check: CheckItem;

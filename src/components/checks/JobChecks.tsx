@@ -3,9 +3,10 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Loaded } from '@/components/common/Loaded';
-import { useChecks, useMarkChecks } from '@/hooks/useChecks';
+import { useChecks } from '@/hooks/useChecks';
 import { useT } from '@/hooks/useT';
 import { CheckTally } from './CheckTally';
+import { useMarkChecks } from './useMarkChecks';
 
 export function JobChecks({ jobId }: { jobId: string }) {
   const t = useT();

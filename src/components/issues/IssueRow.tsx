@@ -9,11 +9,11 @@ import { PhotoThumb } from '@/components/photos/PhotoThumb';
 import { PRIORITY_TONES } from '@/constants/findings';
 import { palette, space, TOUCH_SIZE } from '@/constants/theme';
 import type { IssueEntry } from '@/db/issues';
-import { useToggleIssue } from '@/hooks/useIssues';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
 import { jobTitle } from '@/report/jobLabels';
 import { formatDate } from '@/utils/dates';
+import { useToggleIssue } from './useToggleIssue';
 
 interface IssueRowProps {
   entry: IssueEntry;
