@@ -18,4 +18,6 @@ export const chromiumOptions = () => ({
   executablePath: findChromium(),
   // Hinting would round each glyph's advance, and lines are broken from the font's exact widths.
   args: ['--disable-gpu', '--font-render-hinting=none'],
+  // Without a UTF-8 locale, Chromium calls any file with a Japanese name "download".
+  env: { ...process.env, LC_ALL: 'C.UTF-8' },
 });
