@@ -24,7 +24,7 @@ export function Segmented<Value>({ options, value, onChange, ...labelled }: Segm
           const selected = option.value === value;
           return (
             <Tappable
-              key={String(option.value)}
+              key={option.label}
               role="radio"
               aria-checked={selected}
               style={[styles.segment, { minWidth: `${90 / options.length}%` }, selected && styles.selected]}
