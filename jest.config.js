@@ -50,6 +50,8 @@ function project({ watchPlugins: _onlyAtTopLevel, ...preset }) {
 }
 
 module.exports = {
+  // Left to itself, Jest would use one of two cores.
+  maxWorkers: 2,
   testTimeout: 300_000,
   projects: [require('jest-expo/ios/jest-preset'), require('jest-expo/android/jest-preset')].map(project),
 };

@@ -1,7 +1,7 @@
 import { formatBytes } from '@/utils/bytes';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { ROOT, runExpo } from './expo';
+import { ROOT, runExpoExport } from './expo';
 
 const OUTPUT = join(ROOT, 'out/bundle');
 const PLATFORMS = ['ios', 'android'];
@@ -27,7 +27,7 @@ async function main() {
   // Hermes ships no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   // These bundles are only inspected, so any https address will do.
-  await runExpo(['export', ...platforms, ...bytecode, '--source-maps', '--output-dir', OUTPUT], {
+  await runExpoExport([...platforms, ...bytecode, '--source-maps', '--output-dir', OUTPUT], {
     SERVER_URL: process.env.SERVER_URL ?? 'https://tsuzuri.invalid',
   });
   for (const platform of PLATFORMS) await checkBundle(platform);

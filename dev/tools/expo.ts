@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -16,3 +17,7 @@ export async function runExpo(args: string[], env: Record<string, string> = {}):
   });
   return stdout;
 }
+
+/** Left to itself, Metro would use one of two cores. */
+export const runExpoExport = (args: string[], env?: Record<string, string>) =>
+  runExpo(['export', '--max-workers', String(Math.min(4, availableParallelism())), ...args], env);

@@ -3,14 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startDevPrinter } from '../../dev/printer/start';
 import { startDevServer } from '../../dev/server/start';
-import { ROOT, runExpo } from '../../dev/tools/expo';
+import { ROOT, runExpoExport } from '../../dev/tools/expo';
 import { createTestDatabase } from '../../server/test/database';
 
 /** Compiles the dev entry as a release would be, and serves it. */
 async function serveApp() {
   const outDir = join(ROOT, 'out/web');
-  if (!process.env.REUSE_EXPORT)
-    await runExpo(['export', '--platform', 'web', '--output-dir', outDir, 'dev']);
+  if (!process.env.REUSE_EXPORT) await runExpoExport(['--platform', 'web', '--output-dir', outDir, 'dev']);
   const { preview } = await import('vite');
   const site = await preview({
     configFile: false,
