@@ -11,7 +11,6 @@ import { recipientImage } from '../photos/recipientImage';
 import { requirePro } from '../pro';
 import type { Services } from '../services';
 import { loadDocumentSettings } from './documentSettings';
-import { joinZips } from './joinZips';
 import { loadJobContent } from './loadContent';
 import { workbookFiles } from './workbookFiles';
 
@@ -37,17 +36,15 @@ export async function makeWorkbook(
   await checkpoint(signal);
   const files = await workbookFiles(sheet);
 
-  // Zipped all at once, the photos would hold the screen for seconds. A streamed ZIP leaves the sizes out of
-  // each entry's header, which some spreadsheet readers refuse.
-  const zipped: Uint8Array[] = [];
-  for (const { name, content: held } of files) {
+  const entries: Record<string, Uint8Array> = {};
+  for (const [index, { name, content: held }] of files.entries()) {
     await checkpoint(signal);
-    const bytes = 'filePath' in held ? await uprightJpeg(services, held) : held;
-    zipped.push(zipSync({ [name]: bytes }, { level: 0 }));
-    onProgress?.(zipped.length, files.length);
+    entries[name] = 'filePath' in held ? await uprightJpeg(services, held) : held;
+    onProgress?.(index + 1, files.length);
   }
 
   const path = outboxPath(services, jobFileName(content.job, sheet.name, '.xlsx'));
-  await services.files.cache.write(path, joinZips(zipped));
+  // Not streamed: that leaves the sizes out of each entry's header, which some spreadsheet readers refuse.
+  await services.files.cache.write(path, zipSync(entries, { level: 0 }));
   return { path };
 }
