@@ -108,7 +108,10 @@ for (const language of LANGUAGES) {
             await settle(page, 300);
             for (const key of shot.press ?? []) await press(page, language, key);
             if (state !== 'loading') await expect.soft(busy(page)).toHaveCount(0);
-            const failure = page.getByText(translator(language)('common.errors.unexpected'));
+            const t = translator(language);
+            const failure = page
+              .getByText(t('common.errors.unexpected'))
+              .or(page.getByText(t('common.cannotShowHint')));
             if (state !== 'error') await expect.soft(failure).toHaveCount(0, { timeout: 1000 });
             await photograph(page, `${language}/${screen}-${state}`);
           });
