@@ -10,7 +10,9 @@ import type { DocumentPlan } from '@/types/document';
 import { EnlargedPage } from './EnlargedPage';
 import { PreviewPage } from './PreviewPage';
 
-/** Only the pages near the screen are drawn, since each is a web view with its photos inlined. */
+/** Only the pages this near the screen are drawn, since each is a web view with its photos inlined. */
+const DRAW_DISTANCE = 150;
+
 export function PageList({ plan, children }: { plan: DocumentPlan; children: ReactNode }) {
   const t = useT();
   const [enlarged, setEnlarged] = useState<number | null>(null);
@@ -19,6 +21,7 @@ export function PageList({ plan, children }: { plan: DocumentPlan; children: Rea
       <FlashList
         data={plan.pages}
         keyExtractor={(_page, index) => String(index)}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
