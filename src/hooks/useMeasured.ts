@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-import { useServices } from '@/contexts/ServicesContext';
 import type { TableName } from '@/db/database';
 import type { Services } from '@/services/services';
+import { useStored } from './useStored';
 
 /** Like `useStored`, for what also changes without a database write: each screen that opens measures again. */
 export function useMeasured<Data>(
@@ -9,12 +8,5 @@ export function useMeasured<Data>(
   tables: readonly TableName[],
   measure: (services: Services) => Promise<Data>,
 ) {
-  const services = useServices();
-  return useQuery({
-    queryKey: [name],
-    queryFn: () => measure(services),
-    meta: { tables },
-    staleTime: 0,
-    gcTime: 0,
-  });
+  return useStored([name], tables, measure, { staleTime: 0, gcTime: 0 });
 }

@@ -3,6 +3,13 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { TableName } from '@/db/database';
 import type { Services } from '@/services/services';
 
+interface ReadOptions {
+  keepPrevious?: boolean;
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+}
+
 /**
  * Reads stored data, and again after any write to one of `tables`. The key names all that `load` depends on.
  * With `keepPrevious`, the last key's data stays on screen while a new key loads.
@@ -11,7 +18,7 @@ export function useStored<Data>(
   key: QueryKey,
   tables: readonly TableName[],
   load: (services: Services) => Promise<Data>,
-  { keepPrevious = false, enabled = true } = {},
+  { keepPrevious, ...options }: ReadOptions = {},
 ) {
   const services = useServices();
   return useQuery({
@@ -19,6 +26,6 @@ export function useStored<Data>(
     queryFn: () => load(services),
     meta: { tables },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled,
+    ...options,
   });
 }
