@@ -24,6 +24,8 @@ export function undatedTitle(job: TitledJob, language: Language): string {
 export const jobTitle = (job: TitledJob, locale: Locale): string =>
   job.title || `${undatedTitle(job, locale.language)} ${formatDate(job.createdAt, locale)}`;
 
+export const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, locale);
+
 export const sectionLabel = ({ key, label }: Section, language: Language): string =>
   label ?? SECTION_LABELS.get(key)?.[language] ?? key;
 

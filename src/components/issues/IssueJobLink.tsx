@@ -3,7 +3,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { useAskToDiscard } from '@/hooks/useAsk';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
-import { jobTitle } from '@/report/jobLabels';
+import { placeOf } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 
 interface IssueJobLinkProps {
@@ -25,7 +25,7 @@ export function IssueJobLink({ job, dirty, onLeave }: IssueJobLinkProps) {
   return (
     <ListRow
       icon="business-outline"
-      title={job.propertyName || jobTitle(job, locale)}
+      title={placeOf(job, locale)}
       detail={t('issues.openJob')}
       onPress={openJob}
     />

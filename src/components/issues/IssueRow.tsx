@@ -11,7 +11,7 @@ import { palette, space, TOUCH_SIZE } from '@/constants/theme';
 import type { IssueEntry } from '@/db/issues';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
-import { jobTitle } from '@/report/jobLabels';
+import { placeOf } from '@/report/jobLabels';
 import { formatDate } from '@/utils/dates';
 import { useToggleIssue } from './useToggleIssue';
 
@@ -55,7 +55,7 @@ export function IssueRow({ entry, showJob, onOpen }: IssueRowProps) {
             </Txt>
             {showJob && (
               <Txt variant="label" color={palette.mutedInk} numberOfLines={1}>
-                {job.propertyName || jobTitle(job, locale)}
+                {placeOf(job, locale)}
               </Txt>
             )}
           </View>

@@ -9,7 +9,7 @@ import { Txt } from '@/components/common/Txt';
 import { palette, TOUCH_SIZE } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
-import { jobTitle } from '@/report/jobLabels';
+import { jobTitle, placeOf } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import { formatDate } from '@/utils/dates';
 
@@ -66,7 +66,7 @@ export function MonthlyJobs({ jobs, ticked, onTick }: MonthlyJobsProps) {
             />
             <View style={layout.fill}>
               <Txt variant="label" numberOfLines={2}>
-                {job.propertyName || jobTitle(job, locale)}
+                {placeOf(job, locale)}
               </Txt>
               <Txt variant="detail" color={palette.muted} numberOfLines={2}>
                 {details.filter(Boolean).join(' · ')}

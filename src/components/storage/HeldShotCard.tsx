@@ -10,7 +10,7 @@ import { useAsk } from '@/hooks/useAsk';
 import { useJob } from '@/hooks/useJob';
 import { useLocale } from '@/hooks/useLocale';
 import { useT } from '@/hooks/useT';
-import { placeOf } from '@/services/backup/names';
+import { placeOf } from '@/report/jobLabels';
 import type { HeldShot } from '@/services/photos/heldShots';
 import { discardShot } from '@/services/photos/inbox';
 import { saveShotFile } from '@/services/photos/settleHeldShots';

@@ -1,5 +1,5 @@
 import type { ShownPhoto } from '@/report/jobContent';
-import { jobTitle, sectionLabel } from '@/report/jobLabels';
+import { placeOf, sectionLabel } from '@/report/jobLabels';
 import { sectionOf } from '@/report/photoSections';
 import type { Job } from '@/types/job';
 import type { Photo } from '@/types/photo';
@@ -10,8 +10,6 @@ import { safeFileName } from '@/utils/fileName';
 
 /** Keeps a whole path within the 260 characters that Windows Explorer unpacks. */
 const NAME_BYTES = 80;
-
-export const placeOf = (job: Job, locale: Locale) => job.propertyName || jobTitle(job, locale);
 
 export const describeJob = (job: Job, locale: Locale) =>
   `${placeOf(job, locale)} · ${formatDate(job.createdAt, locale)}`;

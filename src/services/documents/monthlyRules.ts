@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { MONTHLY_MAX_DAYS, MONTHLY_MAX_JOBS } from '@/constants/documents';
 import { selectJobsBetween } from '@/db/monthly';
-import { jobTitle } from '@/report/jobLabels';
+import { placeOf } from '@/report/jobLabels';
 import type { Job } from '@/types/job';
 import { AppError } from '@/utils/errors';
 import { foldText } from '@/utils/foldText';
@@ -59,6 +59,6 @@ export async function mixedRecipients(services: Services, jobs: Job[]): Promise<
     return addressees.size > 1 ? addressee || client : client || addressee;
   });
   const locale = await loadLocale(services);
-  const properties = strangers.map((job) => job.propertyName || jobTitle(job, locale));
+  const properties = strangers.map((job) => placeOf(job, locale));
   return [...new Set([...names, ...properties])].filter(Boolean);
 }
